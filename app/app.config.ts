@@ -1,0 +1,12 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Iptv Media Player',
+  slug: 'iptv-media-player',
+  scheme: 'iptvplayer',
+  version: '1.0.0',
+  userInterfaceStyle: 'dark',
+  web: { bundler: 'metro', output: 'single' },
+};
+
+export default config;

@@ -1,0 +1,99 @@
+import type {
+  CatalogueSink,
+  EpisodeRow,
+  ItemDetails,
+  ItemKind,
+  KindCounts,
+  StreamLocator,
+} from '@iptv-player/sources';
+
+export interface ItemRef {
+  sourceId: string;
+  key: string;
+}
+
+export interface Item extends ItemRef {
+  kind: ItemKind;
+  name: string;
+  image: string | null;
+  categoryIds: string[];
+  plot: string | null;
+  year: number | null;
+  rating: number | null;
+}
+
+/** An episode without its stream, so that it is safe in screen state. */
+export type Episode = Omit<EpisodeRow, 'stream'>;
+
+/** The category of items that have none. Its name is empty; screens translate it. */
+export const UNCATEGORISED = '';
+
+export interface CategoryRef {
+  sourceId: string;
+  kind: ItemKind;
+  id: string;
+}
+
+export interface Category extends CategoryRef {
+  name: string;
+  count: number;
+  hidden: boolean;
+}
+
+/** A list to browse, in the provider's order. A null category is every visible one. */
+export interface Shelf {
+  sourceId: string;
+  kind: ItemKind;
+  categoryId: string | null;
+}
+
+export interface Catalogue {
+  /** Hidden categories included. */
+  counts(sourceId: string): Promise<KindCounts>;
+  /** The ones that hold items, hidden ones flagged. */
+  categories(sourceId: string, kind: ItemKind): Promise<Category[]>;
+  size(shelf: Shelf): Promise<number>;
+  page(shelf: Shelf, offset: number, limit: number): Promise<Item[]>;
+  indexOf(shelf: Shelf, key: string): Promise<number | null>;
+  item(ref: ItemRef): Promise<Item | null>;
+  /** By season, then number. A panel's show has none until its details are saved. */
+  episodes(show: ItemRef): Promise<Episode[]>;
+  stream(ref: ItemRef, episodeKey: string | null): Promise<StreamLocator | null>;
+  details(ref: ItemRef): Promise<(Omit<ItemDetails, 'episodes'> & { savedAt: number }) | null>;
+  saveDetails(ref: ItemRef, details: ItemDetails): Promise<void>;
+  search(sourceId: string, query: string): Promise<Item[]>;
+  /** When a list of this source was last swapped in; null when nothing is cached. */
+  importedAt(sourceId: string): Promise<number | null>;
+}
+
+export interface Programme {
+  start: number;
+  stop: number;
+  title: string;
+  description: string | null;
+}
+
+export interface NowNext {
+  now: Programme | null;
+  next: Programme | null;
+}
+
+/** Both answer by item key, and leave out channels that have no guide. */
+export interface Guide {
+  nowNext(sourceId: string, keys: string[], at: number): Promise<Map<string, NowNext>>;
+  between(
+    sourceId: string,
+    keys: string[],
+    from: number,
+    to: number,
+  ): Promise<Map<string, Programme[]>>;
+}
+
+/** One check's download. What the source already has stays untouched until `publish`. */
+export interface CatalogueImport {
+  sink: CatalogueSink;
+  /** Swaps in the lists that are whole, and from then on each one as it commits. */
+  publish(): Promise<void>;
+  /** Drops whatever was not swapped in. Every import ends with it. */
+  close(): Promise<void>;
+}

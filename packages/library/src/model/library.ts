@@ -1,0 +1,41 @@
+import type { Catalogue, CatalogueImport, Guide } from './catalogue';
+import type {
+  DeviceFacts,
+  HiddenCategories,
+  Journal,
+  Lists,
+  PreferenceStore,
+  ProgressLog,
+  Sources,
+  SubtitleChoices,
+} from './userData';
+
+/** What changed. Hiding a category counts as a change to `catalogue`. */
+export type Topic =
+  | 'sources'
+  | 'catalogue'
+  | 'details'
+  | 'guide'
+  | 'lists'
+  | 'progress'
+  | 'preferences'
+  | 'subtitles'
+  | 'journal';
+
+export interface Library {
+  sources: Sources;
+  catalogue: Catalogue;
+  guide: Guide;
+  lists: Lists;
+  progress: ProgressLog;
+  hidden: HiddenCategories;
+  preferences: PreferenceStore;
+  subtitles: SubtitleChoices;
+  facts: DeviceFacts;
+  journal: Journal;
+  /** `replace` drops on publish what this import does not bring, for a source that changed type. */
+  beginImport(sourceId: string, options?: { replace?: boolean }): Promise<CatalogueImport>;
+  /** Empties both databases, down to the freed pages. */
+  erase(): Promise<void>;
+  subscribe(listener: (topic: Topic) => void): () => void;
+}

@@ -1,0 +1,130 @@
+import type { CheckReport, ItemKind, SourceOptions, SourceType } from '@iptv-player/sources';
+import type { CategoryRef, Item, ItemRef } from './catalogue';
+
+/** A source without its connection, which lives in the secure store. */
+export interface Source {
+  id: string;
+  type: SourceType;
+  name: string;
+  options: SourceOptions;
+  createdAt: number;
+  updatedAt: number;
+  /** This device's last check; it does not sync. */
+  lastCheck: { at: number; report: CheckReport } | null;
+}
+
+export type SourceDraft = Pick<Source, 'id' | 'type' | 'name' | 'options'>;
+
+export interface Sources {
+  all(): Promise<Source[]>;
+  save(draft: SourceDraft): Promise<void>;
+  recordCheck(id: string, report: CheckReport): Promise<void>;
+  /** Removes its catalogue, guide, lists and progress too, down to the freed pages. */
+  remove(id: string): Promise<void>;
+}
+
+/** A channel, a film, or one episode of a show. */
+export interface PlayRef extends ItemRef {
+  episodeKey: string | null;
+}
+
+/** Lists and progress keep a title, so they outlive an item that goes missing. */
+export interface Remembered extends ItemRef {
+  kind: ItemKind;
+  title: string;
+  /** Null while the catalogue lacks it. */
+  item: Item | null;
+}
+
+export type ListKind = 'favourite' | 'watchLater';
+
+export interface Lists {
+  /** Newest first. */
+  entries(list: ListKind, sourceId: string): Promise<Remembered[]>;
+  has(list: ListKind, ref: ItemRef): Promise<boolean>;
+  add(list: ListKind, item: Pick<Item, 'sourceId' | 'key' | 'kind' | 'name'>): Promise<void>;
+  remove(list: ListKind, ref: ItemRef): Promise<void>;
+}
+
+export interface Progress extends PlayRef {
+  positionSec: number;
+  durationSec: number;
+  finished: boolean;
+  updatedAt: number;
+}
+
+export interface ContinueEntry extends Remembered {
+  episodeKey: string | null;
+  episode: { season: number; number: number } | null;
+  positionSec: number;
+  durationSec: number | null;
+}
+
+export interface ProgressLog {
+  get(ref: PlayRef): Promise<Progress | null>;
+  /** Every episode's progress, newest first. */
+  ofShow(show: ItemRef): Promise<Progress[]>;
+  save(ref: PlayRef, title: string, positionSec: number, durationSec: number): Promise<void>;
+  /** One entry for each film or show; a finished episode gives way to the next. */
+  continueWatching(sourceId: string): Promise<ContinueEntry[]>;
+}
+
+export interface HiddenCategories {
+  set(categories: CategoryRef[], hidden: boolean): Promise<void>;
+}
+
+export interface Preferences {
+  uiLanguage: 'system' | 'en' | 'tr';
+  audioLanguage: string | null;
+  /** A language code, `off`, or null for the source's default. */
+  subtitleLanguage: string | null;
+  analyticsOn: boolean;
+  crashReportsOn: boolean;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = Object.freeze({
+  uiLanguage: 'system',
+  audioLanguage: null,
+  subtitleLanguage: null,
+  analyticsOn: true,
+  crashReportsOn: true,
+});
+
+export interface PreferenceStore {
+  get(): Promise<Preferences>;
+  change(changes: Partial<Preferences>): Promise<void>;
+}
+
+export interface SubtitleChoice {
+  label: string;
+  /** The backend's id for a file found online; null for one from a link, which is not kept. */
+  onlineId: string | null;
+  /** The decoded file. It stays on this device, so a synced choice starts without it. */
+  text: string | null;
+  delayMs: number;
+}
+
+export interface SubtitleChoices {
+  get(ref: PlayRef): Promise<SubtitleChoice | null>;
+  set(ref: PlayRef, choice: SubtitleChoice | null): Promise<void>;
+}
+
+/** Small facts of this device that never sync. One tied to a source goes with that source. */
+export interface DeviceFacts {
+  get(name: string, sourceId?: string): Promise<string | null>;
+  set(name: string, value: string | null, sourceId?: string): Promise<void>;
+}
+
+export interface JournalEntry {
+  at: number;
+  /** A typed event or a scrubbed crash report, as JSON. */
+  body: string;
+}
+
+/** The bounded logs behind the Privacy screen, newest first. */
+export interface Journal {
+  addEvent(body: string): Promise<void>;
+  events(): Promise<JournalEntry[]>;
+  noteHost(host: string, purpose: string, sourceId: string | null): Promise<void>;
+  hosts(): Promise<{ host: string; purpose: string; lastAt: number }[]>;
+}

@@ -1,0 +1,40 @@
+export interface PanelConnection {
+  type: 'xtream';
+  serverUrl: string;
+  username: string;
+  password: string;
+}
+
+export interface PlaylistConnection {
+  type: 'm3u';
+  playlistUrl: string;
+  guideUrl: string | null;
+}
+
+/** How to reach a source. All of it is secret: it belongs in the secure store alone. */
+export type Connection = PanelConnection | PlaylistConnection;
+export type SourceType = Connection['type'];
+
+export interface SourceOptions {
+  userAgent: string | null;
+  liveFormat: 'auto' | 'hls' | 'ts';
+  guideShiftMinutes: number;
+  /** A WHATWG encoding label, which wins over what the source declares. */
+  encoding: string | null;
+}
+
+export const DEFAULT_SOURCE_OPTIONS: SourceOptions = Object.freeze({
+  userAgent: null,
+  liveFormat: 'auto',
+  guideShiftMinutes: 0,
+  encoding: null,
+});
+
+export interface Account {
+  /** Epoch milliseconds, as every time here is. */
+  expiresAt: number | null;
+  maxConnections: number | null;
+  activeConnections: number | null;
+  /** Lower case, such as `m3u8` and `ts`; empty when the panel does not say. */
+  outputFormats: string[];
+}

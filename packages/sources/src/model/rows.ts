@@ -1,0 +1,86 @@
+export const ITEM_KINDS = ['live', 'movie', 'series', 'radio'] as const;
+export type ItemKind = (typeof ITEM_KINDS)[number];
+
+export interface PanelStream {
+  type: 'panel';
+  folder: 'live' | 'movie' | 'series';
+  id: string;
+  extension: string | null;
+}
+
+export interface PlaylistStream {
+  type: 'playlist';
+  /** With the source's login cut out. */
+  address: string;
+  headers: Record<string, string> | null;
+  formatHint: 'hls' | 'dash' | 'ism' | null;
+  drm: boolean;
+}
+
+/** What is stored of a stream; its address is built from this and the connection at play time. */
+export type StreamLocator = PanelStream | PlaylistStream;
+
+export interface CategoryRow {
+  id: string;
+  name: string;
+}
+
+/** Where a playlist's episode belongs. */
+export interface EpisodePlace {
+  showKey: string;
+  showName: string;
+  season: number;
+  number: number;
+}
+
+export interface ItemRow {
+  /** The same on every device. It can repeat within a playlist; the sink tells repeats apart. */
+  key: string;
+  kind: ItemKind;
+  name: string;
+  /** A panel's category ids, or a playlist's group names. */
+  categoryIds: string[];
+  image: string | null;
+  guideId: string | null;
+  guideName: string | null;
+  guideShiftMinutes: number;
+  plot: string | null;
+  year: number | null;
+  rating: number | null;
+  /** Null for a panel's show, whose episodes load on demand. */
+  stream: StreamLocator | null;
+  /** Set for a playlist's episode, whose kind is `series`. */
+  episode: EpisodePlace | null;
+}
+
+export interface EpisodeRow {
+  key: string;
+  season: number;
+  number: number;
+  title: string;
+  plot: string | null;
+  image: string | null;
+  durationSec: number | null;
+  stream: StreamLocator;
+}
+
+/** What a panel tells of one film or show when asked. */
+export interface ItemDetails {
+  plot: string | null;
+  year: number | null;
+  rating: number | null;
+  genre: string | null;
+  durationSec: number | null;
+  poster: string | null;
+  backdrop: string | null;
+  episodes: EpisodeRow[];
+}
+
+export interface ProgrammeRow {
+  channelId: string;
+  start: number;
+  /** Null when the guide gives none. */
+  stop: number | null;
+  title: string;
+  description: string | null;
+}
