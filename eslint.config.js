@@ -9,7 +9,11 @@ module.exports = [
   },
   ...reactNative,
   ...typescript.configs.recommended.map(config => ({ ...config, files: ['**/*.{ts,tsx}'] })),
-  { files: ['**/*.js'], languageOptions: { parserOptions: { requireConfigFile: false } } },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { parser: typescript.parser },
+    rules: { 'ft-flow/define-flow-type': 'off', 'ft-flow/use-flow-type': 'off' },
+  },
   {
     rules: {
       'no-bitwise': 'off',
@@ -46,5 +50,7 @@ module.exports = [
       ],
     },
   },
+  ...require('./lint/networkDoors'),
+  ...require('./lint/hermes'),
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ];
