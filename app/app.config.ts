@@ -6,7 +6,7 @@ const config: ExpoConfig = {
   scheme: 'iptvplayer',
   version: '1.0.0',
   userInterfaceStyle: 'dark',
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './src/assets/brand/favicon.png' },
 };
 
 export default config;
