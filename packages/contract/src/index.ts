@@ -1,1 +1,13 @@
-export {};
+export * from './auth';
+export * from './cast';
+export * from './client';
+export * from './devices';
+export * from './endpoints';
+export * from './errors';
+export * from './inputs';
+export * from './merge';
+export * from './pairing';
+export * from './records';
+export * from './subtitles';
+export * from './support';
+export * from './telemetry';
