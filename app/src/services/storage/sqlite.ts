@@ -1,0 +1,28 @@
+import type { SqlDatabase, SqlValue } from '@iptv-player/library';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+export interface DatabaseFile extends SqlDatabase {
+  close(): Promise<void>;
+}
+
+export const USER_DATABASE = 'user.db';
+export const CATALOGUE_DATABASE = 'catalogue.db';
+
+export const openDatabaseFile = async (name: string, folder?: string): Promise<DatabaseFile> => {
+  const database = await openDatabaseAsync(
+    name,
+    // The default also finalises SQLite's own statements, and then frees them twice.
+    { finalizeUnusedStatementsBeforeClosing: false },
+    folder,
+  );
+  return {
+    exec: sql => database.execAsync(sql),
+    run: async (sql, params = []) => (await database.runAsync(sql, params)).changes,
+    all: <Row>(sql: string, params: SqlValue[] = []) => database.getAllAsync<Row>(sql, params),
+    close: () => database.closeAsync(),
+  };
+};
+
+/** Rejects when the file is no database, or is encrypted under another key. */
+export const hasTables = async (database: SqlDatabase): Promise<boolean> =>
+  (await database.all('SELECT 1 FROM sqlite_master LIMIT 1')).length > 0;

@@ -1,0 +1,25 @@
+// After a fatal error the app closes as soon as React Native's own handler runs.
+const FATAL_WAIT_MS = 1000;
+
+interface Hermes {
+  enablePromiseRejectionTracker?(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, error: unknown): void;
+  }): void;
+}
+
+export const watchCrashes = (report: (error: unknown, fatal: boolean) => Promise<void>): void => {
+  const handOn = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, fatal = false) => {
+    const limit = new Promise(resolve => setTimeout(resolve, FATAL_WAIT_MS));
+    void Promise.race([report(error, fatal), limit]).then(() => handOn(error, fatal));
+  });
+
+  // There is one tracker, and in development React Native's draws its red box with it.
+  if (!__DEV__) {
+    (globalThis as { HermesInternal?: Hermes }).HermesInternal?.enablePromiseRejectionTracker?.({
+      allRejections: true,
+      onUnhandled: (_id, error) => report(error, false),
+    });
+  }
+};
