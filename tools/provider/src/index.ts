@@ -1,1 +1,2 @@
-export {};
+export { makeLargeSource } from './large/makeLargeSource';
+export type { LargeCounts, LargeSource, LargeSourceOptions } from './large/makeLargeSource';

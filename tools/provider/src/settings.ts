@@ -1,0 +1,86 @@
+import type { Login } from './catalogue/model';
+
+/** What goes wrong when a stream is opened. */
+export type StreamFault = (
+  | { type: 'status'; status: number; retryAfterSec?: number }
+  /** A web page, an unplayable codec, silence, or a reset connection in place of the video. */
+  | { type: 'html' | 'undecodable' | 'noAnswer' | 'reset' }
+  /** 403 unless the request carries these headers. */
+  | { type: 'needsHeaders'; headers: Record<string, string> }
+  /**
+   * After that much video the stream ends cleanly, goes silent, or loses its connection.
+   * In a film, `afterSec` is a position, and holds to within about half a minute.
+   */
+  | { type: 'ends' | 'stalls' | 'breaks'; afterSec: number }
+) & {
+  /** Only this channel, film or episode. */
+  id?: number;
+  /** Only addresses with this ending. */
+  extension?: string;
+  /** Only the next so many times; every time when absent. */
+  times?: number;
+};
+
+export type Mode =
+  | 'ok'
+  | 'wrongPassword'
+  | 'expired'
+  | 'disabled'
+  /** No request is ever answered. */
+  | 'timeout'
+  /** The playlist lacks its #EXTM3U line. */
+  | 'malformed'
+  /** Every connection is reset, as if the host were gone. */
+  | 'down';
+
+export interface Settings extends Login {
+  mode: Mode;
+  /** Added to every request. */
+  delayMs: number;
+  hasGuide: boolean;
+  /** Adds the "Problems" categories, with one entry for each way a stream can fail. */
+  withProblems: boolean;
+  /** The account's live formats. Any other gets 405. */
+  formats: ('m3u8' | 'ts')[];
+  /** Every request from another User-Agent gets 403. */
+  requiredUserAgent: string | null;
+  /** Streams at once; 0 for no limit. */
+  maxConnections: number;
+  /** Connections that the account's other devices hold. */
+  connectionsElsewhere: number;
+  /** How long a closed stream still counts against the limit. */
+  releaseLagMs: number;
+  /** The answer to a stream past the limit. */
+  limitStatus: number;
+  fault: StreamFault | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  username: 'demo',
+  password: 'open-sesame',
+  mode: 'ok',
+  delayMs: 0,
+  hasGuide: true,
+  withProblems: false,
+  formats: ['m3u8', 'ts'],
+  requiredUserAgent: null,
+  maxConnections: 0,
+  connectionsElsewhere: 0,
+  releaseLagMs: 0,
+  limitStatus: 458,
+  fault: null,
+};
+
+/** The whole provider is also served under `/NAME`, with these settings on top. */
+export const VARIANTS = new Map<string, Partial<Settings>>([
+  ['expired', { mode: 'expired' }],
+  ['disabled', { mode: 'disabled' }],
+  ['timeout', { mode: 'timeout' }],
+  ['malformed', { mode: 'malformed' }],
+  ['slow', { delayMs: 1500 }],
+  ['no-guide', { hasGuide: false }],
+  ['ts-only', { formats: ['ts'] }],
+  ['one-connection', { maxConnections: 1, releaseLagMs: 3000 }],
+  ['busy', { maxConnections: 1, connectionsElsewhere: 1 }],
+  ['problems', { withProblems: true }],
+]);
