@@ -3,3 +3,12 @@ export * from './model/ports';
 export * from './model/report';
 export * from './model/rows';
 export * from './model/sink';
+
+export { hostOf, normaliseConnection, panelOf, splitPanelLink } from './address/normalise';
+export { ENCODINGS, isValidEncoding, isValidUserAgent, requestHeaders } from './address/options';
+export * from './net/httpOverFetch';
+export * from './net/networkError';
+export * from './net/systemClock';
+export * from './stream/streamAddress';
+export { describeStream, type StreamFormat } from './stream/streamFormat';
+export * from './wording/describeReport';
