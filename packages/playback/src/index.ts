@@ -1,1 +1,11 @@
-export {};
+export * from './model/engine';
+export * from './model/failure';
+export * from './model/playable';
+export * from './model/state';
+
+export { readNativeError } from './detection/nativeError';
+export { Player, type PlayRequest } from './machine/Player';
+export { planStream } from './plan/planStream';
+export * from './tracks/languages';
+export { SUBTITLES_OFF } from './tracks/TrackChooser';
+export { withinTime } from './waiting';

@@ -1,0 +1,157 @@
+import type { Clock } from '@iptv-player/sources';
+import type { EngineEvent, EngineFault, EngineStream, Tracks, VideoEngine } from '../model/engine';
+import { STALL_LIMIT_SEC, START_LIMIT_SEC } from '../timings';
+
+/** How one opening of a stream came to an end. */
+export interface Trouble {
+  cause: EngineFault | { kind: 'ended' | 'silence' };
+  started: boolean;
+  playedSec: number;
+}
+
+export interface StreamObserver {
+  activity(activity: 'playing' | 'buffering' | 'paused'): void;
+  /** Real playback only: never a tick from before the start, or from before a seek landed. */
+  moved(positionSec: number): void;
+  /** Once for each second in which it moved. */
+  playedSecond(): void;
+  duration(durationSec: number): void;
+  tracks(tracks: Tracks): void;
+}
+
+const SEEK_TOLERANCE_SEC = 3;
+/** A stream that cannot seek plays on from where it was; after this long that is believed. */
+const SEEK_PATIENCE_SEC = 3;
+
+/** Opens one stream and notices when it goes wrong. What to do about that is decided elsewhere. */
+export class StreamWatch {
+  /** Settles once the engine has let go. Null when it was closed from outside. */
+  readonly done: Promise<Trouble | null>;
+  started = false;
+
+  private settle!: (trouble: Promise<Trouble | null>) => void;
+  private cancelBeat: () => void;
+  private closed = false;
+  private paused = false;
+  private flowing = false;
+  private lastTick: number | null = null;
+  private movedSinceBeat = false;
+  private silentSec = 0;
+  private playedSec = 0;
+  private seeking: { toSec: number; giveUpAt: number } | null = null;
+
+  constructor(
+    private readonly engine: VideoEngine,
+    private readonly clock: Clock,
+    private readonly stream: EngineStream,
+    private readonly observer: StreamObserver,
+  ) {
+    this.done = new Promise(resolve => {
+      this.settle = resolve;
+    });
+    if (stream.startAtSec > 0) {
+      this.expectPosition(stream.startAtSec);
+    }
+    this.cancelBeat = clock.after(1000, () => this.beat());
+    engine.open(stream, event => this.hear(event));
+  }
+
+  get isOpen(): boolean {
+    return !this.closed;
+  }
+
+  pause(): void {
+    this.paused = true;
+    this.engine.pause();
+  }
+
+  resume(): void {
+    this.paused = false;
+    this.engine.play();
+  }
+
+  seek(positionSec: number): void {
+    this.expectPosition(positionSec);
+    this.silentSec = 0;
+    this.engine.seek(positionSec);
+  }
+
+  close(cause: Trouble['cause'] | null = null): void {
+    if (this.closed) {
+      return;
+    }
+    this.closed = true;
+    this.cancelBeat();
+    const trouble = cause && { cause, started: this.started, playedSec: this.playedSec };
+    this.settle(this.engine.close().then(() => trouble));
+  }
+
+  private expectPosition(toSec: number): void {
+    this.seeking = { toSec, giveUpAt: this.playedSec + SEEK_PATIENCE_SEC };
+    this.lastTick = null;
+  }
+
+  private hear(event: EngineEvent): void {
+    if (this.closed) {
+      return;
+    }
+    switch (event.type) {
+      case 'playing':
+        this.started = true;
+        this.flowing = true;
+        this.paused = false;
+        return this.observer.activity('playing');
+      case 'buffering':
+        this.flowing = false;
+        return this.started && !this.paused ? this.observer.activity('buffering') : undefined;
+      case 'paused':
+        this.paused = true;
+        return this.observer.activity('paused');
+      case 'time':
+        return this.tick(event.positionSec);
+      case 'duration':
+        return this.observer.duration(event.durationSec);
+      case 'tracks':
+        return this.observer.tracks(event.tracks);
+      case 'ended':
+        return this.close({ kind: 'ended' });
+      case 'fault':
+        return this.close(event.fault);
+    }
+  }
+
+  private tick(positionSec: number): void {
+    const previous = this.lastTick;
+    // Android ticks while it is paused or buffering, and a live window slides meanwhile.
+    this.lastTick = this.flowing && !this.paused ? positionSec : null;
+    if (previous === null || this.lastTick === null || positionSec === previous) {
+      return;
+    }
+    this.movedSinceBeat = true;
+    if (
+      this.seeking &&
+      Math.abs(positionSec - this.seeking.toSec) > SEEK_TOLERANCE_SEC &&
+      this.playedSec < this.seeking.giveUpAt
+    ) {
+      return;
+    }
+    this.seeking = null;
+    this.observer.moved(positionSec);
+  }
+
+  /** Counts seconds instead of reading the time, which jumps when a device sleeps. */
+  private beat(): void {
+    const moved = this.movedSinceBeat;
+    this.movedSinceBeat = false;
+    this.silentSec = moved || this.paused ? 0 : this.silentSec + 1;
+    const limits = this.started ? STALL_LIMIT_SEC : START_LIMIT_SEC;
+    if (this.silentSec >= limits[this.stream.live ? 'live' : 'film']) {
+      return this.close({ kind: 'silence' });
+    }
+    this.cancelBeat = this.clock.after(1000, () => this.beat());
+    if (moved) {
+      this.playedSec += 1;
+      this.observer.playedSecond();
+    }
+  }
+}
