@@ -1,0 +1,145 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Playable } from '../catalogue/model';
+import { isActive, refuse, send, type Exchange } from '../exchange';
+import type { StreamKind } from '../formats/playlist';
+import type { StreamFault } from '../settings';
+import { hlsBroadcast, sendBroadcast } from './broadcast';
+import type { Connection } from './connections';
+import { dubbedTitle } from './dubbedTitle';
+import { sendFile, type VideoFile } from './file';
+import { startHlsSession } from './hls';
+import { EPISODE_DURATION_SEC, FILM_DURATION_SEC, liveSegment, mp3Segment } from './media';
+
+/** A player closes one stream and opens the next on two sockets, which can arrive out of order. */
+const CLOSE_GRACE_MS = 50;
+
+const NOTICE_PAGE = '<!DOCTYPE html><html><body><h1>Back soon</h1></body></html>';
+
+const FILES = {
+  movie: { name: 'film.mp4', format: 'mp4', durationSec: FILM_DURATION_SEC },
+  series: { name: 'episode.mp4', format: 'mp4', durationSec: EPISODE_DURATION_SEC },
+  mkv: { name: 'short.mkv', format: 'mkv', durationSec: 20 },
+  undecodable: { name: 'undecodable.mp4', format: 'mp4', durationSec: 4 },
+} satisfies Record<string, VideoFile>;
+
+export interface StreamRequest {
+  kind: StreamKind;
+  id: number;
+  extension: string;
+}
+
+type Stream = Playable & { radio?: boolean };
+
+function faultFor(
+  { settings, request }: Exchange,
+  stream: Stream,
+  extension: string,
+): StreamFault | null {
+  const applies = (fault: StreamFault): boolean =>
+    fault.times !== 0 &&
+    (fault.id ?? stream.id) === stream.id &&
+    (fault.extension ?? extension) === extension &&
+    (fault.type !== 'needsHeaders' ||
+      Object.entries(fault.headers).some(
+        ([name, value]) => request.headers[name.toLowerCase()] !== value,
+      ));
+  return [settings.fault, stream.fault].find(fault => fault && applies(fault)) ?? null;
+}
+
+function spend(fault: StreamFault | null): void {
+  if (fault?.times) {
+    fault.times -= 1;
+  }
+}
+
+/** Answers for the faults that come before any video, and tells whether this was one. */
+function failAtOnce(exchange: Exchange, fault: StreamFault | null): boolean {
+  switch (fault?.type) {
+    case 'status':
+      if (fault.retryAfterSec !== undefined) {
+        exchange.response.setHeader('Retry-After', fault.retryAfterSec);
+      }
+      refuse(exchange, fault.status);
+      return true;
+    case 'needsHeaders':
+      refuse(exchange, 403);
+      return true;
+    case 'html':
+      send(exchange, 'html', NOTICE_PAGE);
+      return true;
+    case 'reset':
+      exchange.response.destroy();
+      return true;
+    default:
+      return fault?.type === 'noAnswer';
+  }
+}
+
+function keepOpen({ response, state }: Exchange, connection: Connection): void {
+  connection.keepOpen();
+  state.sending.add(response);
+  response.on('close', () => {
+    connection.close();
+    state.sending.delete(response);
+  });
+}
+
+function play(
+  exchange: Exchange,
+  { kind, extension }: StreamRequest,
+  stream: Stream,
+  connection: Connection,
+  fault: StreamFault | null,
+): void {
+  const undecodable = fault?.type === 'undecodable';
+  const broadcast = stream.radio ? 'radio' : 'live';
+  const media = undecodable ? 'undecodable' : broadcast;
+  if (extension === 'm3u8') {
+    const hls = kind === 'live' ? hlsBroadcast(exchange, media, fault) : dubbedTitle;
+    startHlsSession(exchange, hls, connection);
+    return spend(fault);
+  }
+  keepOpen(exchange, connection);
+  if (kind !== 'live') {
+    const file = FILES[extension === 'mkv' ? 'mkv' : kind];
+    const wasMet = sendFile(exchange, undecodable ? FILES.undecodable : file, fault);
+    return spend(wasMet || undecodable ? fault : null);
+  }
+  if (extension === 'mp3') {
+    sendBroadcast(exchange, 'mp3', mp3Segment, fault);
+  } else {
+    sendBroadcast(exchange, 'ts', sequence => liveSegment(media, sequence), fault);
+  }
+  spend(fault);
+}
+
+export async function openStream(exchange: Exchange, asked: StreamRequest): Promise<void> {
+  const { response, settings, listing, state } = exchange;
+  const stream = listing.stream(asked.kind, asked.id);
+  if (!isActive(exchange)) {
+    return refuse(exchange, 403);
+  }
+  if (!stream) {
+    return refuse(exchange, 404);
+  }
+  if (asked.kind === 'live' && ![...settings.formats, 'mp3'].includes(asked.extension)) {
+    return refuse(exchange, 405);
+  }
+  if (state.connections.isSending()) {
+    await sleep(CLOSE_GRACE_MS);
+  }
+  if (response.destroyed) {
+    return;
+  }
+
+  const inUse =
+    settings.connectionsElsewhere + state.connections.countRivals(stream.id, settings.releaseLagMs);
+  const connection = state.connections.ask(stream.id);
+  if (settings.maxConnections > 0 && inUse >= settings.maxConnections) {
+    return refuse(exchange, settings.limitStatus);
+  }
+  const fault = faultFor(exchange, stream, asked.extension);
+  return failAtOnce(exchange, fault)
+    ? spend(fault)
+    : play(exchange, asked, stream, connection, fault);
+}
