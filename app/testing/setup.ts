@@ -1,5 +1,7 @@
 import { TextDecoder } from 'node:util';
 
+import './native';
+
 // @exodus/bytes reads the global once, when it loads.
 Object.assign(globalThis, { TextDecoder });
 
