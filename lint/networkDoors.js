@@ -41,7 +41,7 @@ const MODULES = {
 
 const DOORS = [
   { files: ['services/network/transport{,.web}.ts'], may: ['fetch', 'expo/fetch'] },
-  { files: ['services/backend/**'], may: ['axios'] },
+  { files: ['services/backend/http.ts'], may: ['axios', 'fetch'] },
   {
     files: ['services/player/**', 'components/VideoSurface/**'],
     may: ['expo-video', 'hls.js', 'mpegts.js'],

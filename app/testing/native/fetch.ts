@@ -49,7 +49,10 @@ class NativeResponse extends EventEmitter {
       this.ended = true;
       // As on Android, a break before the first read passes for the end of the body.
       if (this.streaming) {
-        this.emit(message.complete ? 'didComplete' : 'didFailWithError', 'unexpected end of stream');
+        this.emit(
+          message.complete ? 'didComplete' : 'didFailWithError',
+          'unexpected end of stream',
+        );
       }
       this.emit('readyForJSFinalization');
     });
@@ -70,11 +73,19 @@ class NativeResponse extends EventEmitter {
     this.streaming = false;
   }
 
-  async text() {
+  async wholeBody() {
     if (!this.ended) {
       await new Promise(resolve => this.once('readyForJSFinalization', resolve));
     }
-    return Buffer.concat(this.queued).toString();
+    return Buffer.concat(this.queued);
+  }
+
+  async text() {
+    return (await this.wholeBody()).toString();
+  }
+
+  async arrayBuffer() {
+    return new Uint8Array(await this.wholeBody()).buffer;
   }
 }
 

@@ -1,4 +1,6 @@
+import type { DeviceKind } from '@iptv-player/contract';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 
 import { SECRET_NAMES } from '../storage/secretNames';
 import { secrets } from '../storage/secrets';
@@ -6,7 +8,8 @@ import { hardwareName, hasTabletScreen, isTv } from './hardware';
 
 export { isTv };
 
-export type DeviceKind = 'phone' | 'tablet' | 'tv';
+export const platform: 'android' | 'ios' | 'web' =
+  Platform.OS === 'android' || Platform.OS === 'ios' ? Platform.OS : 'web';
 
 const NAME_CHARACTERS = 60;
 

@@ -1,6 +1,6 @@
 import { type Network, systemClock } from '@iptv-player/sources';
-import { Platform } from 'react-native';
 
+import { platform } from '../device';
 import { isOnline } from './connectivity';
 import { hostOf, type HostPurpose, noteHost } from './hosts';
 import { transportFor } from './transport';
@@ -20,7 +20,7 @@ export const networkFor = (sourceId: string, purpose: HostPurpose = 'source'): N
       return response;
     },
     clock: systemClock,
-    platform: Platform.OS === 'android' || Platform.OS === 'ios' ? Platform.OS : 'web',
+    platform,
     isOnline,
   };
 };

@@ -44,7 +44,7 @@ export const spooled = (
   };
 
   running.set(stop, owner);
-  signal.addEventListener('abort', () => stop(signal.reason ?? new Error('Aborted')));
+  signal.addEventListener('abort', () => stop(new Error('The download was aborted.')));
   receive()
     .catch((error: unknown) => {
       if (error instanceof StorageFullError || signal.aborted) {

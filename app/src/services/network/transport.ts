@@ -6,7 +6,7 @@ import { spooled } from './spool';
 
 /** One GET with no cookie and no caching. `owner` is the source whose removal ends it. */
 export const transportFor = (owner: string): HttpClient => {
-  const http = httpOverFetch((url, init) => fetch(url, { ...init, credentials: 'omit' }));
+  const http = httpOverFetch(fetch);
   return async request => {
     // expo/fetch drops the `cache` option, and addresses hold logins.
     const headers = { ...request.headers, 'Cache-Control': 'no-store' };

@@ -1,9 +1,14 @@
 import { type HttpClient, httpOverFetch } from '@iptv-player/sources';
 
-// A page may not set User-Agent or Referer, and any other header would cost a CORS preflight.
+// A page may not set User-Agent or Referer, and a header costs a CORS preflight: only a login goes.
 export const transportFor = (_owner: string): HttpClient =>
-  httpOverFetch((url, { signal }) =>
-    fetch(url, { signal, credentials: 'omit', cache: 'no-store', referrerPolicy: 'no-referrer' }),
+  httpOverFetch((url, { headers: { Authorization }, ...init }) =>
+    fetch(url, {
+      ...init,
+      headers: Authorization ? { Authorization } : {},
+      cache: 'no-store',
+      referrerPolicy: 'no-referrer',
+    }),
   );
 
 // With headers expo-image would fetch the picture, which few logo hosts allow.

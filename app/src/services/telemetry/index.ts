@@ -1,13 +1,13 @@
-import type { AnalyticsEvent } from '@iptv-player/contract';
+import { type AnalyticsEvent, analyticsEventSchema } from '@iptv-player/contract';
 import type { Preferences } from '@iptv-player/library';
 
 import { libraryIfOpen } from '../library/current';
 import { watchCrashes } from './crashHandlers';
-import { deviceJournal } from './destinations';
+import { loggedEvents, recorder } from './recorder';
 import { scrubCrash } from './scrub';
 import { noAnalytics, noCrashReporter, type TelemetryService } from './types';
 
-export type { TelemetryService };
+export { loggedEvents, type TelemetryService };
 
 let service: TelemetryService | null = null;
 
@@ -20,9 +20,10 @@ const serviceIfOn = async (
 // A failure to record must not become one more crash to record.
 const ignore = (): void => {};
 
+/** Parsing drops any field that the event does not declare. */
 export const track = (event: AnalyticsEvent): void => {
   serviceIfOn('analyticsOn')
-    .then(analytics => (analytics ?? noAnalytics).track(event))
+    .then(analytics => (analytics ?? noAnalytics).track(analyticsEventSchema.parse(event)))
     .catch(ignore);
 };
 
@@ -37,7 +38,7 @@ export const reportCrash = (error: unknown): void => {
 };
 
 /** Starts recording, uncaught errors included. */
-export const startTelemetry = (destination: TelemetryService = deviceJournal): void => {
+export const startTelemetry = (destination: TelemetryService = recorder): void => {
   if (service === null) {
     watchCrashes(sendCrash);
   }

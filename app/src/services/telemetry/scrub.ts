@@ -1,6 +1,27 @@
-import type { CrashReport } from '@iptv-player/contract';
+import { type CrashReport, MAX_CRASH_FRAMES } from '@iptv-player/contract';
 
-export const scrubCrash = (error: unknown, fatal: boolean): CrashReport => ({
-  errorName: error instanceof TypeError ? 'TypeError' : 'Error',
-  fatal,
-});
+const ERROR_TYPE = /^[A-Za-z]{0,40}(Error|Exception)$/;
+// Hermes and V8: "    at method (file:line:column)". The file is skipped.
+const FRAME = /^ +at (?:(?:async |new )?([\w$.<>]{1,100}) \()?.*:(\d{1,9}):(\d{1,9})\)?$/;
+
+const framesOf = ({ stack, message }: Error): CrashReport['frames'] =>
+  // A stack begins with the message, whose lines could pass for frames.
+  String(stack)
+    .replace(String(message).includes('\n') ? message : '', '')
+    .split('\n')
+    .flatMap(line => {
+      const [, method = '', row, column] = FRAME.exec(line) ?? [];
+      return row ? [{ method, line: Number(row), column: Number(column) }] : [];
+    })
+    .slice(0, MAX_CRASH_FRAMES);
+
+/** Picks what is known to be harmless, instead of hunting for what is secret. */
+export const scrubCrash = (error: unknown, fatal: boolean): CrashReport => {
+  const isError = error instanceof Error;
+  return {
+    name: 'crash',
+    errorType: isError && ERROR_TYPE.test(error.name) ? error.name : 'Unknown',
+    fatal,
+    frames: isError ? framesOf(error) : [],
+  };
+};
