@@ -22,6 +22,8 @@ export type Topic =
   | 'subtitles'
   | 'journal';
 
+export type Notify = (topic: Topic) => void;
+
 export interface Library {
   sources: Sources;
   catalogue: Catalogue;

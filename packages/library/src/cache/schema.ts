@@ -1,0 +1,72 @@
+import type { SqlDatabase } from '../model/database';
+import { configure, readVersion, scrub, tableNames } from '../sql/housekeeping';
+import { inTransaction } from '../sql/queuedDatabase';
+
+/** Raise it with any change to these tables, to packed rows or to folding: the cache is rebuilt. */
+export const CATALOGUE_VERSION = 1;
+
+const SHARED_TABLES = `
+  CREATE TABLE generations (id INTEGER PRIMARY KEY AUTOINCREMENT);
+  CREATE TABLE slots (
+    source_id TEXT NOT NULL,
+    slot TEXT NOT NULL,
+    generation INTEGER NOT NULL,
+    swapped_at INTEGER NOT NULL,
+    PRIMARY KEY (source_id, slot)
+  ) WITHOUT ROWID;`;
+
+export const listTables = (generation: number): string => `
+  CREATE TABLE items_${generation} (
+    id INTEGER PRIMARY KEY, key TEXT, kind INTEGER, categories TEXT, seniority INTEGER, body TEXT
+  );
+  CREATE TABLE episodes_${generation} (show TEXT, body TEXT);
+  CREATE TABLE names_${generation} (
+    length INTEGER, item INTEGER, folded TEXT, PRIMARY KEY (length, item)
+  ) WITHOUT ROWID;
+  CREATE TABLE shelves_${generation} (
+    id INTEGER PRIMARY KEY, kind INTEGER, category TEXT, name TEXT, rank INTEGER, size INTEGER
+  );
+  CREATE INDEX shelves_by_category_${generation} ON shelves_${generation} (kind, category);
+  CREATE TABLE runs_${generation} (shelf INTEGER, position INTEGER, first INTEGER, items TEXT);
+  CREATE INDEX runs_by_position_${generation} ON runs_${generation} (shelf, position);
+  CREATE INDEX runs_by_item_${generation} ON runs_${generation} (shelf, first);`;
+
+/** Sorting once is far cheaper than keeping these in order while rows arrive. */
+export const listIndexes = (generation: number): string[] => [
+  `CREATE INDEX items_by_key_${generation} ON items_${generation} (key)`,
+  `CREATE INDEX episodes_by_show_${generation} ON episodes_${generation} (show)`,
+];
+
+export const guideTables = (generation: number): string => `
+  CREATE TABLE days_${generation} (channel TEXT, day INTEGER, first INTEGER, body TEXT);
+  CREATE TABLE links_${generation} (key TEXT PRIMARY KEY, channel TEXT, shift REAL) WITHOUT ROWID;`;
+
+export const guideIndex = (generation: number): string =>
+  `CREATE INDEX days_by_channel_${generation} ON days_${generation} (channel, day, first)`;
+
+export const detailsTables = (generation: number): string =>
+  `CREATE TABLE details_${generation} (key TEXT PRIMARY KEY, body TEXT, episodes TEXT)`;
+
+/** The tables too large to drop in one step, and how many of their rows make a step. */
+export const BULKY_TABLES: Record<string, number | undefined> = {
+  items: 4000,
+  episodes: 500,
+  days: 500,
+};
+
+export async function prepareCatalogue(sql: SqlDatabase): Promise<void> {
+  await configure(sql, 'NORMAL');
+  if ((await readVersion(sql)) === CATALOGUE_VERSION) {
+    return;
+  }
+  const outdated = await tableNames(sql);
+  await inTransaction(sql, async () => {
+    for (const table of outdated) {
+      await sql.exec(`DROP TABLE "${table}"`);
+    }
+    await sql.exec(`${SHARED_TABLES} PRAGMA user_version = ${CATALOGUE_VERSION}`);
+  });
+  if (outdated.length) {
+    await scrub(sql);
+  }
+}

@@ -1,0 +1,125 @@
+import {
+  ITEM_KINDS,
+  type CategoryRow,
+  type ItemKind,
+  type KindCounts,
+  type ListName,
+  type ListWriter,
+} from '@iptv-player/sources';
+import { KIND_NUMBERS } from '../cache/packing';
+import { listIndexes } from '../cache/schema';
+import {
+  FIRST_CATEGORY_SHELF_ID,
+  openShelf,
+  shelve,
+  wholeShelfId,
+  type OpenShelf,
+} from '../cache/shelving';
+import { UNCATEGORISED } from '../model/catalogue';
+import { insertBatch, packBatch } from './itemBatch';
+import { settleRepeats } from './settleRepeats';
+import { inBatches, unlessClosed, type Stage } from './stage';
+
+const KINDS_OF_LIST: Record<ListName, readonly ItemKind[]> = {
+  live: ['live', 'radio'],
+  movie: ['movie'],
+  series: ['series'],
+  playlist: ITEM_KINDS,
+};
+
+type NamedCategories = Map<string, { name: string; rank: number }>;
+
+interface KindShelves {
+  whole: OpenShelf;
+  byCategory: Map<string, OpenShelf>;
+}
+
+/** Puts each item on its kind's shelf and on its categories' shelves. */
+async function buildShelves(stage: Stage, named: NamedCategories): Promise<KindShelves[]> {
+  const kinds = ITEM_KINDS.map((_, kind): KindShelves => ({
+    whole: openShelf(wholeShelfId(kind)),
+    byCategory: new Map(),
+  }));
+  let nextId = FIRST_CATEGORY_SHELF_ID;
+  await shelve(stage.step, stage.generation, (item, kind, categories, put) => {
+    const { whole, byCategory } = kinds[kind] as KindShelves;
+    put(whole, item);
+    for (let i = 0; i < categories.length; i++) {
+      const category = categories[i] as string;
+      let shelf = byCategory.get(category);
+      if (!shelf) {
+        shelf = openShelf(nextId++);
+        byCategory.set(category, shelf);
+      }
+      put(shelf, item);
+    }
+  });
+  const records = kinds.flatMap(({ whole, byCategory }, kind) => [
+    [whole.id, kind, null, null, null, whole.size],
+    ...Array.from(byCategory, ([category, { id, size }]) => {
+      const { name, rank } = named.get(category) ?? {
+        name: category,
+        rank: category === UNCATEGORISED ? nextId + named.size : id,
+      };
+      return [id, kind, category, name, rank, size];
+    }),
+  ]);
+  await inBatches(records, batch =>
+    stage.step(sql =>
+      sql.run(
+        `INSERT INTO shelves_${stage.generation} SELECT value ->> 0, value ->> 1, value ->> 2,
+         value ->> 3, value ->> 4, value ->> 5 FROM json_each(?)`,
+        [JSON.stringify(batch)],
+      ),
+    ),
+  );
+  return kinds;
+}
+
+export function createListWriter(
+  stage: Stage,
+  list: ListName,
+  categories: CategoryRow[],
+): ListWriter {
+  const named: NamedCategories = new Map();
+  categories.forEach(({ id, name }, rank) => {
+    if (id !== UNCATEGORISED && !named.has(id)) {
+      named.set(id, { name, rank });
+    }
+  });
+  const isCategory = (id: string): boolean =>
+    list === 'playlist' ? id !== UNCATEGORISED : named.has(id);
+  let nextId = 0;
+
+  return {
+    add: rows =>
+      inBatches(rows, someRows => {
+        const batch = packBatch(someRows, isCategory);
+        const firstId = nextId;
+        nextId += batch.size;
+        return stage.step(sql => insertBatch(sql, stage.generation, firstId, batch));
+      }),
+
+    async commit() {
+      const counts: KindCounts = { live: 0, movie: 0, series: 0, radio: 0 };
+      await unlessClosed(async () => {
+        // A list that is suddenly empty is far more often a fault than the truth.
+        if (nextId === 0) {
+          return stage.discard();
+        }
+        for (const index of listIndexes(stage.generation)) {
+          await stage.step(sql => sql.exec(index));
+        }
+        await settleRepeats(stage);
+        const shelves = await buildShelves(stage, named);
+        for (const kind of ITEM_KINDS) {
+          counts[kind] = shelves[KIND_NUMBERS[kind]]?.whole.size ?? 0;
+        }
+        await stage.complete(KINDS_OF_LIST[list]);
+      });
+      return counts;
+    },
+
+    discard: stage.discard,
+  };
+}

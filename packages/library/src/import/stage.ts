@@ -1,0 +1,40 @@
+import type { Generations, Slot } from '../cache/generations';
+import type { Step } from '../cache/shelving';
+
+/** One generation that an import is filling. */
+export interface Stage {
+  sourceId: string;
+  generation: number;
+  generations: Generations;
+  /** Queues one short piece of work. It rejects with `StageClosed` once the stage is given up. */
+  step: Step;
+  /** Hands the finished generation over, to be swapped into these slots. */
+  complete(slots: readonly Slot[]): Promise<void>;
+  discard(): Promise<void>;
+}
+
+export class StageClosed extends Error {}
+
+/** A check can outlive its import, as when the source is removed. What it still sends is dropped. */
+export async function unlessClosed(work: () => Promise<void>): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    if (!(error instanceof StageClosed)) {
+      throw error;
+    }
+  }
+}
+
+const BATCH_SIZE = 2000;
+
+export function inBatches<Row>(
+  rows: Row[],
+  write: (batch: Row[]) => Promise<unknown>,
+): Promise<void> {
+  return unlessClosed(async () => {
+    for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+      await write(rows.slice(start, start + BATCH_SIZE));
+    }
+  });
+}

@@ -1,0 +1,115 @@
+import type { Clock } from '@iptv-player/sources';
+import { Generations } from './cache/generations';
+import { createImport } from './import/catalogueImport';
+import type { CatalogueImport } from './model/catalogue';
+import type { Databases } from './model/database';
+import type { Library, Notify, Topic } from './model/library';
+import { createGuide } from './queries/guide';
+import { createItemQueries } from './queries/items';
+import { createSearch } from './queries/search';
+import { createShelfQueries } from './queries/shelves';
+import { scrub, tableNames } from './sql/housekeeping';
+import { queueDatabase } from './sql/queuedDatabase';
+import {
+  createHiddenCategories,
+  createHiddenIds,
+  createPreferences,
+  createSubtitleChoices,
+} from './user/choices';
+import { createFacts, createJournal } from './user/device';
+import { createLists } from './user/lists';
+import { migrate } from './user/migrations';
+import { createProgressLog } from './user/progress';
+import type { UserStore } from './user/records';
+import { createSources } from './user/sources';
+
+const TOPICS_OF_A_SOURCE: Topic[] = [
+  'sources',
+  'catalogue',
+  'details',
+  'guide',
+  'lists',
+  'progress',
+  'subtitles',
+  'journal',
+];
+
+/** Rejects with `NewerDataError` when a later version of the app wrote the user's data. */
+export async function openLibrary({ user, catalogue }: Databases, clock: Clock): Promise<Library> {
+  const listeners = new Set<Notify>();
+  const notify: Notify = topic => Array.from(listeners).forEach(listener => listener(topic));
+  const store: UserStore = { database: queueDatabase(user), clock, notify };
+  const generations = new Generations(queueDatabase(catalogue), clock);
+  const imports = new Map<CatalogueImport, string>();
+
+  /** For one source, or for all of them. An import that is still running ends here. */
+  async function dropCache(sourceId: string | null): Promise<void> {
+    const closing = Array.from(imports)
+      .filter(([, importing]) => sourceId === null || importing === sourceId)
+      .map(([running]) => running.close());
+    await generations.withdraw(sourceId);
+    TOPICS_OF_A_SOURCE.forEach(notify);
+    await Promise.all(closing);
+    await generations.wipeGarbage();
+  }
+
+  const sources = createSources(store, dropCache);
+  const hiddenIds = createHiddenIds(store);
+  const { queries, lookup } = createItemQueries(generations, notify);
+
+  await store.database.task(migrate);
+  await generations.open((await sources.all()).map(source => source.id));
+
+  return {
+    sources,
+    catalogue: {
+      ...createShelfQueries(generations, hiddenIds),
+      ...queries,
+      search: createSearch(generations, hiddenIds),
+    },
+    guide: createGuide(generations),
+    lists: createLists(store, lookup),
+    progress: createProgressLog(store, lookup),
+    hidden: createHiddenCategories(store),
+    preferences: createPreferences(store),
+    subtitles: createSubtitleChoices(store),
+    facts: createFacts(store),
+    journal: createJournal(store),
+
+    async beginImport(sourceId, options) {
+      const { close, ...rest } = createImport(
+        generations,
+        notify,
+        sourceId,
+        options?.replace ?? false,
+      );
+      const running: CatalogueImport = {
+        ...rest,
+        close() {
+          imports.delete(running);
+          return close();
+        },
+      };
+      imports.set(running, sourceId);
+      return running;
+    },
+
+    async erase() {
+      await store.database.transaction(async sql => {
+        for (const table of await tableNames(sql)) {
+          await sql.run(`DELETE FROM ${table}`);
+        }
+      });
+      notify('preferences');
+      await dropCache(null);
+      await store.database.task(scrub);
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import { relativesIn } from '../cache/findItems';
+import type { Generations } from '../cache/generations';
+import { DAY_MS, type PackedProgramme } from '../cache/packing';
+import type { Guide, NowNext, Programme } from '../model/catalogue';
+import { pickNowNext, tidySchedule } from '../rules/schedule';
+import { baseKey } from '../rules/twins';
+
+interface DayRecord {
+  asked: number;
+  shiftMs: number;
+  day: number;
+  body: string;
+}
+
+/**
+ * Reads from the day of the last programme that starts by `from` to the first day that starts
+ * after `to`. A channel that has gained or lost a twin since the guide came uses a relative's link.
+ */
+const daysQuery = (generation: number): string => {
+  const days = `days_${generation}`;
+  const links = `links_${generation}`;
+  return `
+    WITH span (since, until) AS (VALUES (?, ?)),
+    channels AS MATERIALIZED (
+      SELECT wanted.key AS asked, link.channel AS id, round(link.shift * 60000) AS shiftMs
+      FROM json_each(?) wanted CROSS JOIN ${links} link
+      WHERE link.key = coalesce(
+        (SELECT key FROM ${links} WHERE key = wanted.value ->> 0),
+        (SELECT key FROM (${relativesIn(links, 'key', '(wanted.value ->> 1)')}))
+      )
+    )
+    SELECT asked, shiftMs, day, body FROM span CROSS JOIN channels CROSS JOIN ${days} stored
+    WHERE stored.channel = channels.id AND stored.day
+      BETWEEN (SELECT coalesce(max(day), 0) FROM ${days} WHERE channel = channels.id AND first <= since - shiftMs)
+      AND (SELECT coalesce(min(day), 1e9) FROM ${days} WHERE channel = channels.id AND first > until - shiftMs)
+    ORDER BY stored.rowid`;
+};
+
+export function createGuide(generations: Generations): Guide {
+  async function schedules(
+    sourceId: string,
+    keys: string[],
+    from: number,
+    to: number,
+  ): Promise<Map<string, Programme[]>> {
+    const records = await generations.database.task(async sql => {
+      const generation = generations.inSlot(sourceId, 'guide');
+      return generation === undefined
+        ? []
+        : sql.all<DayRecord>(daysQuery(generation), [
+            from,
+            to,
+            JSON.stringify(keys.map(key => [key, baseKey(key)])),
+          ]);
+    });
+    const untidy = keys.map((): Programme[] => []);
+    for (const { asked, shiftMs, day, body } of records) {
+      (JSON.parse(body) as PackedProgramme[]).forEach(packed => {
+        const start = day * DAY_MS + shiftMs + packed[0];
+        const stop = start + packed[1];
+        untidy[asked]?.push({ start, stop, title: packed[2], description: packed[3] });
+      });
+    }
+    const byKey = new Map<string, Programme[]>();
+    keys.forEach((key, index) => {
+      const programmes = untidy[index];
+      if (programmes?.length) {
+        byKey.set(key, tidySchedule(programmes));
+      }
+    });
+    return byKey;
+  }
+
+  return {
+    async nowNext(sourceId, keys, at) {
+      const answers = new Map<string, NowNext>();
+      for (const [key, schedule] of await schedules(sourceId, keys, at, at)) {
+        answers.set(key, pickNowNext(schedule, at));
+      }
+      return answers;
+    },
+
+    async between(sourceId, keys, from, to) {
+      const answers = await schedules(sourceId, keys, from, to);
+      for (const [key, schedule] of answers) {
+        answers.set(
+          key,
+          schedule.filter(({ start, stop }) => stop > from && start < to),
+        );
+      }
+      return answers;
+    },
+  };
+}

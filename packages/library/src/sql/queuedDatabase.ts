@@ -1,0 +1,48 @@
+import { StorageFullError } from '@iptv-player/sources';
+import type { SqlDatabase, SqlValue } from '../model/database';
+
+export type Work<Result> = (sql: SqlDatabase) => Promise<Result>;
+
+/**
+ * One connection, used by one piece of work at a time in order of arrival. Long jobs queue many
+ * short pieces, so a reader waits for one piece at most. Work must never queue more on the same
+ * database and wait for it.
+ */
+export interface QueuedDatabase {
+  task<Result>(work: Work<Result>): Promise<Result>;
+  transaction<Result>(work: Work<Result>): Promise<Result>;
+  all<Row>(query: string, params?: SqlValue[]): Promise<Row[]>;
+}
+
+export async function inTransaction<Result>(sql: SqlDatabase, work: Work<Result>): Promise<Result> {
+  await sql.exec('BEGIN');
+  try {
+    const result = await work(sql);
+    await sql.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After some failures, such as a full disk, SQLite has already rolled back.
+    await sql.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+function rethrowNamed(error: unknown): never {
+  // expo-sqlite passes on SQLite's sentence, but no code.
+  const isFull = String(error).includes('database or disk is full');
+  throw isFull ? new StorageFullError('The storage is full') : error;
+}
+
+export function queueDatabase(sql: SqlDatabase): QueuedDatabase {
+  let last: Promise<unknown> = Promise.resolve();
+  const task = <Result>(work: Work<Result>): Promise<Result> => {
+    const result = last.then(() => work(sql)).catch(rethrowNamed);
+    last = result.catch(() => undefined);
+    return result;
+  };
+  return {
+    task,
+    transaction: work => task(() => inTransaction(sql, work)),
+    all: (query, params) => task(() => sql.all(query, params)),
+  };
+}

@@ -1,0 +1,97 @@
+import { isStale, resumePosition } from '..';
+import {
+  episodeRow,
+  HOUR,
+  importRows,
+  NOON,
+  ref,
+  row,
+  SOURCE,
+  startWithSource,
+} from '../testing/harness';
+
+const film = name => ({ ...ref(`movie:${name}`), episodeKey: null });
+const tide = (season, number) => ({
+  ...ref('series:Tide'),
+  episodeKey: `series:Tide S${season}E${number}`,
+});
+
+test.each([
+  [30, null],
+  [31, 31],
+  [949, 949],
+  [950, null],
+])('at %i s of 1000 it resumes from %s', async (position, expected) => {
+  const { progress } = (await startWithSource()).library;
+  await progress.save(film('A'), 'A', position, 1000);
+  expect(resumePosition(await progress.get(film('A')))).toBe(expected);
+});
+
+test('a catalogue is stale after 12 hours, when missing, or when dated far ahead', () => {
+  const ages = [0, 12 * HOUR, 12 * HOUR + 1, -13 * HOUR];
+  expect(ages.map(age => isStale(NOON - age, NOON))).toEqual([false, false, true, true]);
+  expect(isStale(null, NOON)).toBe(true);
+});
+
+test('an unknown duration never overwrites progress', async () => {
+  const { progress } = (await startWithSource()).library;
+  await progress.save(film('A'), 'A', 300, 1000);
+  for (const duration of [0, NaN, Infinity]) {
+    await progress.save(film('A'), 'A', 5, duration);
+  }
+  expect(await progress.get(film('A'))).toMatchObject({ positionSec: 300, durationSec: 1000 });
+});
+
+test('a later write is newer even when the clock has gone back', async () => {
+  const { device, library } = await startWithSource();
+  await library.progress.save(film('A'), 'A', 100, 1000);
+  const before = await library.progress.get(film('A'));
+  device.clock.time -= HOUR;
+  await library.progress.save(film('A'), 'A', 200, 1000);
+  expect((await library.progress.get(film('A'))).updatedAt).toBeGreaterThan(before.updatedAt);
+});
+
+test('continue watching holds the 20 newest unfinished films', async () => {
+  const { progress } = (await startWithSource()).library;
+  for (let i = 0; i < 25; i++) {
+    await progress.save(film(i), `Film ${i}`, i === 23 ? 990 : 100, 1000);
+  }
+  const titles = (await progress.continueWatching(SOURCE)).map(entry => entry.title);
+  expect(titles).toHaveLength(20);
+  expect(titles.slice(0, 2)).toEqual(['Film 24', 'Film 22']);
+});
+
+test('a finished episode gives way to the next, and the last one ends the show', async () => {
+  const { library } = await startWithSource();
+  const { progress } = library;
+  await importRows(library, [episodeRow('Tide', 2, 1), episodeRow('Tide', 1, 9)]);
+
+  await progress.save(tide(1, 9), 'Tide', 100, 1000);
+  expect(await progress.continueWatching(SOURCE)).toMatchObject([
+    { ...tide(1, 9), kind: 'series', episode: { season: 1, number: 9 }, positionSec: 100 },
+  ]);
+  await progress.save(tide(1, 9), 'Tide', 990, 1000);
+  expect(await progress.continueWatching(SOURCE)).toMatchObject([
+    { ...tide(2, 1), episode: { season: 2, number: 1 }, positionSec: 0, durationSec: null },
+  ]);
+  await progress.save(tide(2, 1), 'Tide', 990, 1000);
+  expect(await progress.continueWatching(SOURCE)).toEqual([]);
+  expect(await progress.ofShow(ref('series:Tide'))).toMatchObject([tide(2, 1), tide(1, 9)]);
+});
+
+test('lists are newest first, and keep the title of an item that has gone', async () => {
+  const { library } = await startWithSource();
+  const { lists, catalogue } = library;
+  await importRows(library, [row('movie', 'A'), row('movie', 'B')]);
+  await lists.add('favourite', await catalogue.item(ref('movie:A')));
+  await lists.add('favourite', await catalogue.item(ref('movie:B')));
+  await importRows(library, [row('movie', 'B')]);
+
+  expect(await lists.entries('favourite', SOURCE)).toMatchObject([
+    { title: 'B', item: { name: 'B' } },
+    { title: 'A', item: null },
+  ]);
+  expect(await lists.has('watchLater', ref('movie:A'))).toBe(false);
+  await lists.remove('favourite', ref('movie:A'));
+  expect(await lists.has('favourite', ref('movie:A'))).toBe(false);
+});
