@@ -6,7 +6,7 @@ import { clearOldDownloads } from '../network/leftovers';
 import { openCatalogueDatabase, openUserDatabase } from '../storage/databases';
 import { hasTables } from '../storage/sqlite';
 import { setLibrary } from './current';
-import { removeSecrets } from './erase';
+import { removeOrphanedConnections, removeSecrets } from './erase';
 
 const open = async (): Promise<Library> => {
   const user = await openUserDatabase();
@@ -19,6 +19,7 @@ const open = async (): Promise<Library> => {
     { user, catalogue: await openCatalogueDatabase() },
     systemClock,
   );
+  await removeOrphanedConnections(library);
   await followUserAgents(library);
   setLibrary(library);
   return library;

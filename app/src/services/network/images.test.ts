@@ -1,0 +1,46 @@
+import { URL } from 'node:url';
+import fc from 'fast-check';
+import { Platform } from 'react-native';
+
+import { launch, sourceDraft } from '../../../testing/app';
+import { discardPhone } from '../../../testing/phone';
+import { until } from '../../../testing/serve';
+
+const imageSource = (uri: string | null) => require('./images').imageSource(uri, 'a');
+const LOGO = 'https://Logos.example.com:8443/1.png?token=1';
+
+afterEach(discardPhone);
+
+test.each([null, '', 'logo.png', 'file:///a.png', 'content://media/1', 'data:,', 'http://'])(
+  '%p is no picture',
+  uri => expect(imageSource(uri)).toBeNull(),
+);
+
+test("a picture is asked for with its source's User-Agent, and without stored cookies", async () => {
+  const { library } = await launch();
+  const noCookie = Platform.OS === 'ios' ? { Cookie: '' } : {};
+  expect(imageSource(LOGO)).toEqual({ uri: LOGO, headers: noCookie });
+  await library.sources.save(sourceDraft('a', { userAgent: 'Box/1.0' }));
+  await until(() => 'User-Agent' in imageSource(LOGO).headers);
+  expect(imageSource(LOGO).headers).toEqual({ ...noCookie, 'User-Agent': 'Box/1.0' });
+});
+
+test('a thousand pictures from one host cost one write', async () => {
+  const { library } = await launch();
+  const noteHost = jest.spyOn(library.journal, 'noteHost');
+  Array.from({ length: 1000 }, (_, index) => imageSource(`${LOGO}${index}`));
+  expect(noteHost.mock.calls).toEqual([['logos.example.com', 'image', 'a']]);
+  await noteHost.mock.results[0]!.value;
+});
+
+test('the noted host is the one that a URL parser finds', () => {
+  const { hostOf } = require('./hosts');
+  const authority = { withUserInfo: true, withPort: true, withIPv4: true, withIPv6: false };
+  fc.assert(
+    fc.property(fc.webUrl({ authoritySettings: authority, withQueryParameters: true }), url => {
+      expect(hostOf(url)).toBe(new URL(url).hostname);
+    }),
+    { seed: 5 },
+  );
+  expect(hostOf('http://me:p@ss@[::1]:80/a@b')).toBe('[::1]');
+});
