@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const BLACK = '#000000';
 const BRAND = './src/assets/brand';
 
@@ -68,7 +70,7 @@ export default (): ExpoConfig => {
     name: 'Iptv Media Player',
     slug: 'iptv-media-player',
     scheme: 'iptvplayer',
-    version: '1.0.0',
+    version,
     platforms: isTv ? ['android'] : ['android', 'ios', 'web'],
     orientation: 'default',
     userInterfaceStyle: 'dark',
