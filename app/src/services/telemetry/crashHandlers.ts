@@ -1,3 +1,5 @@
+import { withoutMessage } from './scrub';
+
 // After a fatal error the app closes as soon as React Native's own handler runs.
 const FATAL_WAIT_MS = 1000;
 
@@ -12,7 +14,9 @@ export const watchCrashes = (report: (error: unknown, fatal: boolean) => Promise
   const handOn = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, fatal = false) => {
     const limit = new Promise(resolve => setTimeout(resolve, FATAL_WAIT_MS));
-    void Promise.race([report(error, fatal), limit]).then(() => handOn(error, fatal));
+    // React Native prints it to the system's log, which the stores collect from crashed apps.
+    const printable = __DEV__ ? error : withoutMessage(error);
+    void Promise.race([report(error, fatal), limit]).then(() => handOn(printable, fatal));
   });
 
   // There is one tracker, and in development React Native's draws its red box with it.

@@ -25,3 +25,12 @@ export const scrubCrash = (error: unknown, fatal: boolean): CrashReport => {
     frames: isError ? framesOf(error) : [],
   };
 };
+
+/** The same error with nothing but what a report keeps of it. */
+export const withoutMessage = (error: unknown): Error => {
+  const { errorType, frames } = scrubCrash(error, false);
+  const lines = frames.map(
+    ({ method, line, column }) => `    at ${method || 'anonymous'} (bundle:${line}:${column})`,
+  );
+  return Object.assign(new Error(errorType), { stack: [errorType, ...lines].join('\n') });
+};

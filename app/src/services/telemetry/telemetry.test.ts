@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { crashReportSchema } from '@iptv-player/contract';
 import fc from 'fast-check';
 
@@ -80,6 +81,18 @@ test('a fatal error is written down before React Native ends the app', async () 
     fatal: true,
   });
   expect(filesHolding('SECRET')).toEqual([]);
+});
+
+test("in a release, the system's log gets a crash's place but not its message", async () => {
+  await launch();
+  const printed = new Promise<Error>(resolve => ErrorUtils.setGlobalHandler(resolve));
+  telemetry().startTelemetry();
+  Object.assign(globalThis, { __DEV__: false });
+  const error = new TypeError('SECRET');
+  ErrorUtils.getGlobalHandler()(error, true);
+  Object.assign(globalThis, { __DEV__: true });
+  expect(inspect(await printed)).not.toContain('SECRET');
+  expect((await printed).stack).toContain(`bundle:${scrubCrash(error, true).frames[0]!.line}:`);
 });
 
 test("a report keeps Hermes's frames, and neither message nor file", () => {
