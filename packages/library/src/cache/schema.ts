@@ -38,11 +38,13 @@ export const listIndexes = (generation: number): string[] => [
 ];
 
 export const guideTables = (generation: number): string => `
-  CREATE TABLE days_${generation} (channel TEXT, day INTEGER, first INTEGER, body TEXT);
+  CREATE TABLE days_${generation} (
+    channel TEXT, day INTEGER, first INTEGER, penultimate INTEGER, body TEXT
+  );
   CREATE TABLE links_${generation} (key TEXT PRIMARY KEY, channel TEXT, shift REAL) WITHOUT ROWID;`;
 
 export const guideIndex = (generation: number): string =>
-  `CREATE INDEX days_by_channel_${generation} ON days_${generation} (channel, day, first)`;
+  `CREATE INDEX days_by_channel_${generation} ON days_${generation} (channel, day, first, penultimate)`;
 
 export const detailsTables = (generation: number): string =>
   `CREATE TABLE details_${generation} (key TEXT PRIMARY KEY, body TEXT, episodes TEXT)`;

@@ -5,25 +5,48 @@ import { inBatches, unlessClosed, type Stage } from './stage';
 
 const CANDIDATE_PAGE = 2000;
 
-type PackedDay = [channel: string, day: number, first: number, programmes: PackedProgramme[]];
+/** The three times are starts, counted from the start of the day; -1 is none. */
+interface Day {
+  channel: string;
+  day: number;
+  first: number;
+  penultimate: number;
+  last: number;
+  programmes: PackedProgramme[];
+}
 
 /** A channel's day gets a row in each batch that mentions it; reading joins and tidies them. */
-function packDays(programmes: ProgrammeRow[]): PackedDay[] {
-  const days = new Map<string, PackedDay>();
-  let current: PackedDay | undefined;
-  programmes.forEach(({ channelId, start, stop, title, description }) => {
+function packDays(programmes: ProgrammeRow[]): string {
+  const days = new Map<string, Day>();
+  let current: Day | undefined;
+  programmes.forEach(({ channelId: channel, start, stop, title, description }) => {
     const day = Math.floor(start / DAY_MS);
-    if (current?.[1] !== day || current[0] !== channelId) {
-      const name = `${day} ${channelId}`;
-      current = days.get(name) ?? [channelId, day, start, []];
-      days.set(name, current);
+    const offset = start - day * DAY_MS;
+    if (current?.day !== day || current.channel !== channel) {
+      const name = `${day} ${channel}`;
+      current = days.get(name);
+      if (!current) {
+        current = { channel, day, first: offset, penultimate: -1, last: -1, programmes: [] };
+        days.set(name, current);
+      }
     }
-    if (start < current[2]) {
-      current[2] = start;
+    if (offset > current.last) {
+      current.penultimate = current.last;
+      current.last = offset;
+    } else if (offset < current.first) {
+      current.first = offset;
     }
-    current[3].push([start - day * DAY_MS, stop === null ? 0 : stop - start, title, description]);
+    current.programmes.push([offset, stop === null ? 0 : stop - start, title, description]);
   });
-  return Array.from(days.values());
+  return JSON.stringify(
+    Array.from(days.values(), each => [
+      each.channel,
+      each.day,
+      each.first,
+      each.penultimate,
+      each.programmes,
+    ]),
+  );
 }
 
 /** `channelList` is the generation that holds the channels which the guide is for. */
@@ -63,12 +86,13 @@ export function createGuideWriter(
 
     add: programmes =>
       inBatches(programmes, batch => {
-        const days = JSON.stringify(packDays(batch));
+        const days = packDays(batch);
         programmeCount += batch.length;
         return step(sql =>
           sql.run(
             `INSERT INTO days_${generation}
-             SELECT value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM json_each(?)`,
+             SELECT value ->> 0, value ->> 1, value ->> 2, nullif(value ->> 3, -1), value -> 4
+             FROM json_each(?)`,
             [days],
           ),
         );

@@ -59,6 +59,8 @@ export interface Catalogue {
   /** By season, then number. A panel's show has none until its details are saved. */
   episodes(show: ItemRef): Promise<Episode[]>;
   stream(ref: ItemRef, episodeKey: string | null): Promise<StreamLocator | null>;
+  /** The streams of many items at once, in the order asked. */
+  streams(sourceId: string, keys: string[]): Promise<(StreamLocator | null)[]>;
   details(ref: ItemRef): Promise<(Omit<ItemDetails, 'episodes'> & { savedAt: number }) | null>;
   saveDetails(ref: ItemRef, details: ItemDetails): Promise<void>;
   search(sourceId: string, query: string): Promise<Item[]>;

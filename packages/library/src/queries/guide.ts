@@ -13,12 +13,14 @@ interface DayRecord {
 }
 
 /**
- * Reads from the day of the last programme that starts by `from` to the first day that starts
- * after `to`. A channel that has gained or lost a twin since the guide came uses a relative's link.
+ * Reads from the day of the last programme that starts by `since` to a day by which two more have
+ * started after `until`: the next one, and the one that ends it. Mostly that is a single day.
+ * A channel that has gained or lost a twin since the guide came uses a relative's link.
  */
 const daysQuery = (generation: number): string => {
   const days = `days_${generation}`;
   const links = `links_${generation}`;
+  const ofChannel = `${days} WHERE channel = channels.id`;
   return `
     WITH span (since, until) AS (VALUES (?, ?)),
     channels AS MATERIALIZED (
@@ -31,8 +33,13 @@ const daysQuery = (generation: number): string => {
     )
     SELECT asked, shiftMs, day, body FROM span CROSS JOIN channels CROSS JOIN ${days} stored
     WHERE stored.channel = channels.id AND stored.day
-      BETWEEN (SELECT coalesce(max(day), 0) FROM ${days} WHERE channel = channels.id AND first <= since - shiftMs)
-      AND (SELECT coalesce(min(day), 1e9) FROM ${days} WHERE channel = channels.id AND first > until - shiftMs)
+      BETWEEN (SELECT coalesce(max(day), 0) FROM ${ofChannel} AND day * ${DAY_MS} + first <= since - shiftMs)
+      AND coalesce(
+        (SELECT min(day) FROM ${ofChannel} AND day * ${DAY_MS} + penultimate > until - shiftMs),
+        (SELECT day FROM ${ofChannel} AND day * ${DAY_MS} + first > until - shiftMs
+         GROUP BY day, first ORDER BY day, first LIMIT 1 OFFSET 1),
+        1e9
+      )
     ORDER BY stored.rowid`;
 };
 

@@ -27,8 +27,9 @@ export function findEpisode(episodes: EpisodeRow[], key: string): EpisodeRow | n
   if (exact) {
     return exact;
   }
-  const relatives = episodes.map(episode => ({ ...episode, name: episode.title }));
-  return closestRelative({ key }, relatives);
+  // Within one show, any twin is the same episode, whatever it is called.
+  const relatives = episodes.map(episode => ({ ...episode, name: '' }));
+  return closestRelative({ key, name: '' }, relatives);
 }
 
 /** A show's episodes are few, so their repeats are settled when they are read. */
@@ -49,7 +50,7 @@ function settleEpisodes(episodes: EpisodeRow[]): EpisodeRow[] {
 
 type ItemQueries = Pick<
   Catalogue,
-  'item' | 'episodes' | 'stream' | 'details' | 'saveDetails' | 'importedAt'
+  'item' | 'episodes' | 'stream' | 'streams' | 'details' | 'saveDetails' | 'importedAt'
 >;
 
 export function createItemQueries(
@@ -58,8 +59,8 @@ export function createItemQueries(
 ): { queries: ItemQueries; lookup: ItemLookup } {
   const { database, clock } = generations;
 
-  const find = async (sql: SqlDatabase, ref: ItemRef): Promise<StoredItem | null> =>
-    (await findItems(sql, generations, ref.sourceId, [{ key: ref.key }]))[0] ?? null;
+  const find = (sourceId: string, keys: SavedKey[]): Promise<(StoredItem | null)[]> =>
+    database.task(sql => findItems(sql, generations, sourceId, keys));
 
   async function readDetails<Value>(
     sql: SqlDatabase,
@@ -93,7 +94,7 @@ export function createItemQueries(
 
   const lookup: ItemLookup = {
     async items(sourceId, keys) {
-      const found = await database.task(sql => findItems(sql, generations, sourceId, keys));
+      const found = await find(sourceId, keys);
       return found.map(stored => stored && toItem(sourceId, stored));
     },
     episodes: async show => settleEpisodes(await database.task(sql => readEpisodes(sql, show))),
@@ -121,9 +122,17 @@ export function createItemQueries(
     async stream(ref, episodeKey) {
       const found =
         episodeKey === null
-          ? await database.task(sql => find(sql, ref))
+          ? (await find(ref.sourceId, [{ key: ref.key }]))[0]
           : findEpisode(await lookup.episodes(ref), episodeKey);
       return found?.stream ?? null;
+    },
+
+    async streams(sourceId, keys) {
+      const found = await find(
+        sourceId,
+        keys.map(key => ({ key })),
+      );
+      return found.map(stored => stored?.stream ?? null);
     },
 
     details: ref => database.task(sql => readDetails(sql, ref, 'body')),

@@ -1,0 +1,99 @@
+import fc from 'fast-check';
+import { foldText } from '..';
+import { importRows, row, SOURCE, startWithSource } from '../testing/harness';
+
+async function searchIn(names) {
+  const { library } = await startWithSource({ onDisk: false });
+  await importRows(
+    library,
+    names.map(name => (typeof name === 'string' ? row('movie', name) : name)),
+  );
+  const search = async query =>
+    (await library.catalogue.search(SOURCE, query)).map(item => item.name);
+  return Object.assign(search, { library });
+}
+
+test.each(['isik', 'IŞIK', 'ışık', ' İşik '])('"%s" finds every Turkish spelling', async query => {
+  const search = await searchIn(['IŞIK', 'Işık', 'Is\u0327ık TV', 'Harbour']);
+  expect(await search(query)).toEqual(['IŞIK', 'Işık', 'Is\u0327ık TV']);
+});
+
+test('folding a batch as JSON equals folding each name', () => {
+  const names = fc.array(
+    fc.oneof(fc.string(), fc.string({ unit: 'binary' }), fc.string({ unit: 'grapheme' })),
+  );
+  fc.assert(
+    fc.property(names, list => {
+      expect(JSON.parse(foldText(JSON.stringify(list)))).toEqual(list.map(foldText));
+    }),
+    { seed: 5 },
+  );
+});
+
+test('words match in any order and across kinds, the closest name first', async () => {
+  const search = await searchIn([
+    'The Amazing Spider-Man Returns',
+    row('live', 'Spider Man'),
+    row('radio', 'Man and Spider'),
+    'Batman',
+  ]);
+  const found = await search('spider man');
+  expect(found[0]).toBe('Spider Man');
+  expect(found).toHaveLength(3);
+});
+
+test.each(['Gladiator', 'Kara Sevda', 'Lost'])(
+  'one typo anywhere finds "%s" among look-alikes',
+  async title => {
+    const half = title.length >> 1;
+    const lookAlikes = Array.from({ length: 600 }, (_, i) =>
+      i % 2 ? `${title.slice(0, half)}${i}` : `${i}${title.slice(half)}`,
+    );
+    const search = await searchIn([...lookAlikes, title]);
+    for (let i = 0; i < title.length; i++) {
+      const [before, letter, after] = [title.slice(0, i), title[i], title.slice(i + 1)];
+      const typos = [
+        `${before}x${after}`,
+        `${before}${after}`,
+        `${before}x${letter}${after}`,
+        `${before}${after.slice(0, 1)}${letter}${after.slice(1)}`,
+      ];
+      for (const typo of typos) {
+        expect([typo, await search(typo)]).toEqual([typo, expect.arrayContaining([title])]);
+      }
+    }
+  },
+);
+
+test('a title is found among thousands of longer names and shorter near misses', async () => {
+  const longer = Array.from({ length: 3000 }, (_, i) => `Evening news bulletin ${i}`);
+  const nearMisses = Array.from({ length: 3000 }, (_, i) => `Nets ${i}`);
+  const search = await searchIn([...longer, ...nearMisses, 'News at Noon']);
+  const found = await search('news');
+  expect(found[0]).toBe('News at Noon');
+  expect(found.filter(name => name.startsWith('Nets'))).toEqual([]);
+});
+
+test('wildcards and quotes are plain text', async () => {
+  const names = ['100% Hits', 'a_b', 'M*A*S*H', 'Who?', '[HD] One', "O'Hara", 'back\\slash'];
+  const search = await searchIn(names);
+  for (const [index, sign] of Array.from("%_*?['\\").entries()) {
+    expect(await search(sign)).toEqual([names[index]]);
+  }
+  expect(await search('   ')).toEqual([]);
+  expect(await search('x '.repeat(5000))).toEqual([]);
+});
+
+test('hidden categories are left out, unless the item is in a visible one too', async () => {
+  const search = await searchIn([
+    row('live', 'Shop hidden', { categoryIds: ['A'] }),
+    row('live', 'Shop both', { categoryIds: ['A', 'B'] }),
+    row('live', 'Shop with no category'),
+    row('movie', 'Shop the film', { categoryIds: ['A'] }),
+  ]);
+  await search.library.hidden.set(
+    ['A', ''].map(id => ({ sourceId: SOURCE, kind: 'live', id })),
+    true,
+  );
+  expect(await search('shop')).toEqual(['Shop both', 'Shop the film']);
+});
