@@ -1,0 +1,92 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '@components/Controls/Button';
+import { ChoiceRow } from '@components/Controls/Row';
+import { FocusGroup } from '@components/Focus/FocusGroup';
+import { AppText } from '@components/Typography/AppText';
+import { useBackHandler } from '@hooks/useBackHandler';
+import { useObservable } from '@hooks/useObservable';
+import { openDialog, type OpenDialog } from '@services/dialog';
+import { defineStyles } from '@themes/metrics';
+import { palette } from '@themes/palette';
+
+const Dialog: FC<{ dialog: OpenDialog }> = ({ dialog }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { title, message, options, current, answer } = dialog;
+  const isList = current !== undefined;
+  useBackHandler(() => answer(null));
+  return (
+    <View role="dialog" aria-modal aria-label={title} style={styles.cover}>
+      <SafeAreaView style={styles.fill}>
+        <FocusGroup trap enter style={styles.body}>
+          <AppText variant="title" role="heading" centered numberOfLines={3}>
+            {title}
+          </AppText>
+          {message && (
+            <AppText tone="secondary" centered>
+              {message}
+            </AppText>
+          )}
+          <FocusGroup style={[styles.options, isList && styles.list]}>
+            <ScrollView focusable={false} contentContainerStyle={!isList && styles.buttons}>
+              {options.map(({ label, value }, index) =>
+                isList ? (
+                  <ChoiceRow
+                    key={index}
+                    label={label}
+                    chosen={value === current}
+                    preferred={value === current}
+                    onPress={() => answer(index)}
+                  />
+                ) : (
+                  <Button
+                    key={index}
+                    label={label}
+                    variant={index === 0 ? 'primary' : 'outline'}
+                    onPress={() => answer(index)}
+                  />
+                ),
+              )}
+            </ScrollView>
+          </FocusGroup>
+          <Button
+            label={dialog.dismissLabel ?? t('common.cancel')}
+            // A lone option asks for a confirmation, which a second OK must not give by accident.
+            preferred={!isList && options.length === 1}
+            onPress={() => answer(null)}
+            style={styles.dismiss}
+          />
+        </FocusGroup>
+      </SafeAreaView>
+    </View>
+  );
+};
+
+export const DialogHost: FC = () => {
+  const dialog = useObservable(openDialog);
+  return dialog && <Dialog key={dialog.id} dialog={dialog} />;
+};
+
+const useStyles = defineStyles(({ size, gutter }) => {
+  const buttonColumn = { width: '100%', maxWidth: size(360, 520) } as const;
+  return {
+    cover: { ...StyleSheet.absoluteFill, backgroundColor: palette.ground },
+    fill: { flex: 1, alignItems: 'center' },
+    body: {
+      flex: 1,
+      width: '100%',
+      maxWidth: size(520, 1187),
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: size(12, 20),
+      padding: gutter,
+    },
+    options: { ...buttonColumn, flexShrink: 1, marginTop: size(12, 24) },
+    list: { maxWidth: size(480, 760) },
+    buttons: { gap: size(12, 20) },
+    dismiss: buttonColumn,
+  };
+});

@@ -1,0 +1,50 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type FC,
+  type PropsWithChildren,
+} from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { isTv } from '@services/device';
+import { enterFocusZone } from '@services/focus/focusKeeper';
+import { EngineGroup } from './engine';
+
+export const FocusZoneContext = createContext({ zones: [] as readonly object[], active: true });
+
+interface Props extends PropsWithChildren {
+  /** False while it is covered or hidden. */
+  active?: boolean;
+  /** The D-pad cannot leave it. */
+  trap?: boolean;
+  /** Focus moves in whenever it appears or becomes active, and whenever this value changes. */
+  enter?: boolean | number;
+  style?: StyleProp<ViewStyle>;
+}
+
+const RemoteGroup: FC<Props> = ({ active = true, trap = false, enter = false, style, children }) => {
+  const parent = useContext(FocusZoneContext);
+  const [zone] = useState(() => ({}));
+  const zones = useMemo(() => [...parent.zones, zone], [parent.zones, zone]);
+  const value = useMemo(
+    () => ({ zones, active: parent.active && active }),
+    [zones, parent.active, active],
+  );
+  useEffect(() => {
+    if (enter && active) enterFocusZone(zone);
+  }, [enter, active, zone]);
+  return (
+    <FocusZoneContext value={value}>
+      <EngineGroup enabled={active} trap={trap} style={style}>
+        {children}
+      </EngineGroup>
+    </FocusZoneContext>
+  );
+};
+
+const TouchGroup: FC<Props> = ({ style, children }) => <View style={style}>{children}</View>;
+
+/** A region that the D-pad treats as one: coming back to it lands on the control last used. */
+export const FocusGroup: FC<Props> = isTv ? RemoteGroup : TouchGroup;

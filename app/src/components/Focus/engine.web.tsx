@@ -1,0 +1,88 @@
+import {
+  FocusContext,
+  getCurrentFocusKey,
+  GetBoundingClientRectAdapter,
+  init,
+  useFocusable,
+} from '@noriginmedia/norigin-spatial-navigation';
+import { createContext, useCallback, useContext, useEffect, useRef, useState, type FC } from 'react';
+import { View } from 'react-native';
+import { isTv } from '@services/device';
+import { listenForRemoteKeys } from './remoteKeys.web';
+import type { EngineGroupProps, EngineTarget, EngineTargetOptions } from './types';
+
+/** A tap focuses a browser's button too, so the phone layout keeps the browser's own ring. */
+export const SHOWS_FOCUS: boolean = isTv;
+
+if (isTv) {
+  init({
+    layoutAdapter: GetBoundingClientRectAdapter,
+    shouldFocusDOMNode: true,
+    domNodeFocusOptions: { preventScroll: true },
+    distanceCalculationMethod: 'edges',
+  });
+}
+
+// The library would focus an empty group itself, so a group takes part only while it has members.
+const MembershipContext = createContext<(change: number) => void>(() => undefined);
+
+const useMembership = (member: boolean): void => {
+  const count = useContext(MembershipContext);
+  useEffect(() => {
+    if (!member) return;
+    count(1);
+    return () => count(-1);
+  }, [count, member]);
+};
+
+const useSpatialTarget = <Host,>(options: EngineTargetOptions): EngineTarget<Host> => {
+  const { ref, focusKey, focusSelf } = useFocusable<object, Host>({ focusable: options.enabled });
+  const latest = useRef(options);
+  latest.current = options;
+  useMembership(options.enabled);
+
+  useEffect(() => {
+    const element = ref.current as HTMLElement;
+    const onFocus = (): void => {
+      if (getCurrentFocusKey() !== focusKey) focusSelf();
+      element.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+    };
+    Object.assign(element.style, { outline: 'none', scrollMargin: '9vh 4vw' });
+    element.addEventListener('focus', onFocus);
+    const stopListening = listenForRemoteKeys(element, () => latest.current);
+    return () => {
+      element.removeEventListener('focus', onFocus);
+      stopListening();
+    };
+  }, [ref, focusKey, focusSelf]);
+
+  return { ref, take: focusSelf };
+};
+
+const useTouchTarget = <Host,>(): EngineTarget<Host> => ({
+  ref: useRef<Host>(null),
+  take: () => undefined,
+});
+
+export const useEngineTarget = isTv ? useSpatialTarget : useTouchTarget;
+
+export const EngineGroup: FC<EngineGroupProps> = ({ enabled, trap, style, children }) => {
+  const [members, setMembers] = useState(0);
+  const count = useCallback((change: number) => setMembers(total => total + change), []);
+  const focusable = enabled && members > 0;
+  const { ref, focusKey } = useFocusable<object, View>({
+    focusable,
+    isFocusBoundary: trap,
+    autoRestoreFocus: false,
+  });
+  useMembership(focusable);
+  return (
+    <FocusContext.Provider value={focusKey}>
+      <MembershipContext value={count}>
+        <View ref={ref} style={style}>
+          {children}
+        </View>
+      </MembershipContext>
+    </FocusContext.Provider>
+  );
+};

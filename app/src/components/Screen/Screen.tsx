@@ -1,0 +1,84 @@
+import BackGlyph from 'lucide-static/icons/arrow-left.svg';
+import type { FC, PropsWithChildren, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { IconButton } from '@components/Controls/IconButton';
+import { AppText } from '@components/Typography/AppText';
+import { isTv } from '@services/device';
+import { defineStyles } from '@themes/metrics';
+
+interface Props extends PropsWithChildren {
+  title?: string;
+  /** Shows a back arrow, except on TV, where the remote has one. */
+  onBack?: () => void;
+  /** Controls at the right of the title. */
+  actions?: ReactNode;
+  /** The menu is below it and keeps clear of the home bar. */
+  inMenu?: boolean;
+}
+
+const ALL_EDGES: Edge[] = ['top', 'left', 'right', 'bottom'];
+const EDGES_ABOVE_MENU: Edge[] = ['top', 'left', 'right'];
+
+export const Screen: FC<Props> = ({ title, onBack, actions, inMenu = false, children }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const back = !isTv && onBack;
+  return (
+    <SafeAreaView edges={inMenu ? EDGES_ABOVE_MENU : ALL_EDGES} style={styles.fill}>
+      {(title ?? back) && (
+        <View style={[styles.header, back && styles.headerWithBack]}>
+          {back && <IconButton glyph={BackGlyph} label={t('common.back')} onPress={back} />}
+          <AppText
+            variant={back ? 'heading' : 'title'}
+            role={title ? 'heading' : undefined}
+            numberOfLines={1}
+            style={styles.fill}>
+            {title}
+          </AppText>
+          {actions}
+        </View>
+      )}
+      {children}
+    </SafeAreaView>
+  );
+};
+
+/** A scrolling column of readable width that stays clear of the keyboard. */
+export const Column: FC<PropsWithChildren<{ scrollRef?: Ref<ScrollView> }>> = ({ scrollRef, children }) => {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" enabled={!isTv} style={styles.fill}>
+      <ScrollView
+ ref={scrollRef}
+        focusable={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.column}>
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = defineStyles(({ size, gutter }) => ({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size(60, 130),
+    paddingTop: size(8, 40),
+    paddingLeft: gutter,
+    paddingRight: size(gutter - 10, 60),
+  },
+  headerWithBack: { paddingLeft: gutter - 12 },
+  column: {
+    width: '100%',
+    maxWidth: size(640, 1100),
+    alignSelf: isTv ? 'flex-start' : 'center',
+    gap: size(16, 24),
+    paddingHorizontal: gutter,
+    paddingTop: size(8, 16),
+    paddingBottom: size(32, 60),
+  },
+}));

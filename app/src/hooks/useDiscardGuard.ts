@@ -1,0 +1,18 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '@services/dialog';
+
+/** Asks before a screen with unsaved typing is left. */
+export const useDiscardGuard = (unsaved: boolean): void => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  usePreventRemove(unsaved, async ({ data }) => {
+    const discard = await confirm({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      action: t('common.discard'),
+      dismissLabel: t('common.keepEditing'),
+    });
+    if (discard) navigation.dispatch(data.action);
+  });
+};

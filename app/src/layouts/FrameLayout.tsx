@@ -1,0 +1,31 @@
+import { StatusBar } from 'expo-status-bar';
+import type { FC, PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DialogHost } from '@components/Dialog/DialogHost';
+import { NoticeHost } from '@components/Dialog/NoticeHost';
+import { FocusGroup } from '@components/Focus/FocusGroup';
+import { CrashBoundary } from '@components/Status/CrashBoundary';
+import { useObservable } from '@hooks/useObservable';
+import { openDialog } from '@services/dialog';
+import { palette } from '@themes/palette';
+
+export const FrameLayout: FC<PropsWithChildren> = ({ children }) => {
+  const covered = useObservable(openDialog) !== null;
+  return (
+    <View style={styles.frame}>
+      <StatusBar style="light" />
+      <View aria-hidden={covered} collapsable={false} style={styles.fill}>
+        <FocusGroup trap active={!covered} style={styles.fill}>
+          <CrashBoundary>{children}</CrashBoundary>
+        </FocusGroup>
+      </View>
+      <DialogHost />
+      <NoticeHost />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: palette.ground },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import { useState, type FC, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { FocusGroup } from '@components/Focus/FocusGroup';
+import { BottomBar } from '@components/Menu/BottomBar';
+import { SideStrip } from '@components/Menu/SideStrip';
+import type { MenuProps } from '@components/Menu/types';
+import { OfflineBanner } from '@components/Status/OfflineBanner';
+import { STRIP_CLOSED } from '@configs/menu';
+import { isTv } from '@services/device';
+import { defineStyles } from '@themes/metrics';
+
+const Menu = isTv ? SideStrip : BottomBar;
+
+interface Props extends MenuProps {
+  pages: { key: string; shown: boolean; content: ReactNode }[];
+}
+
+export const MenuLayout: FC<Props> = ({ pages, onSelect, ...menu }) => {
+  const styles = useStyles();
+  // Choosing the tab that is already shown also moves focus into it.
+  const [choices, setChoices] = useState(0);
+  return (
+    <View style={styles.fill}>
+      {pages.map(({ key, shown, content }) => (
+        <View key={key} style={shown ? styles.page : styles.hidden}>
+          <FocusGroup active={shown} enter={choices + 1} style={styles.fill}>
+            {content}
+          </FocusGroup>
+        </View>
+      ))}
+      <OfflineBanner />
+      <Menu
+        {...menu}
+        onSelect={name => {
+          onSelect(name);
+          setChoices(choices + 1);
+        }}
+      />
+    </View>
+  );
+};
+
+const useStyles = defineStyles(({ size }) => ({
+  fill: { flex: 1 },
+  page: { flex: 1, marginLeft: size(0, STRIP_CLOSED) },
+  hidden: { display: 'none' },
+}));

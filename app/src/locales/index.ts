@@ -1,0 +1,23 @@
+import { checkMessages } from '@iptv-player/sources';
+import { account } from './account';
+import { browse } from './browse';
+import { common } from './common';
+import { playback } from './playback';
+import { player } from './player';
+import { privacy } from './privacy';
+import { settings } from './settings';
+import { sources } from './sources';
+
+export type Language = 'en' | 'tr';
+
+const areas = { account, browse, common, playback, player, privacy, settings, sources };
+export type Messages = { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] };
+
+const resourcesOf = (language: Language) => ({
+  translation: Object.fromEntries(
+    Object.entries(areas).map(([area, messages]) => [area, messages[language]]),
+  ),
+  check: checkMessages[language],
+});
+
+export const resources = { en: resourcesOf('en'), tr: resourcesOf('tr') };

@@ -1,0 +1,64 @@
+import {
+  createNavigatorFactory,
+  TabRouter,
+  useNavigationBuilder,
+  type TabRouterOptions,
+} from '@react-navigation/native';
+import { useRef, type ComponentType, type FC, type PropsWithChildren } from 'react';
+import { useAppSelector } from '@hooks/redux';
+import { useLibraryQuery } from '@hooks/useLibraryQuery';
+import { MenuLayout } from '@layouts/MenuLayout';
+import { selectShownSource } from '@services/store/sources/Selectors';
+import { menuRoutes, sourcesRoute } from './routes';
+import type { MenuName, TabParams } from './types';
+
+type Props = PropsWithChildren<TabRouterOptions>;
+
+const Tabs: FC<Props> = ({ children, ...options }) => {
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, {
+    ...options,
+    children,
+  });
+  const sourceId = useAppSelector(selectShownSource)?.id;
+  const hasRadio = useLibraryQuery(sourceId, ['catalogue'], async ({ catalogue }) =>
+    sourceId ? (await catalogue.counts(sourceId)).radio > 0 : false,
+  ).data;
+
+  // A tab is drawn from its first visit on, so that it keeps its place.
+  const visited = useRef(new Set<string>()).current;
+  const current = state.routes[state.index];
+  if (current) visited.add(current.key);
+
+  return (
+    <NavigationContent>
+      <MenuLayout
+        items={menuRoutes.filter(({ name }) => name !== 'Radio' || hasRadio)}
+        selected={current?.name === sourcesRoute.name ? 'Settings' : (current?.name as MenuName)}
+        onSelect={name => navigation.navigate(name)}
+        pages={state.routes
+          .filter(({ key }) => visited.has(key))
+          .map(({ key }) => ({
+            key,
+            shown: key === current?.key,
+            content: descriptors[key]?.render(),
+          }))}
+      />
+    </NavigationContent>
+  );
+};
+
+const Tab: {
+  Navigator: FC<Props>;
+  Screen: FC<{ name: keyof TabParams; component: ComponentType }>;
+} = createNavigatorFactory(Tabs)();
+
+export const MenuNavigator: FC = () => {
+  const hasSource = useAppSelector(state => state.sources.list.length > 0);
+  return (
+    <Tab.Navigator initialRouteName={hasSource ? 'Home' : 'Sources'} backBehavior="history">
+      {[...menuRoutes, sourcesRoute].map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+};

@@ -1,0 +1,39 @@
+import type { ItemRef, PlayRef, Shelf } from '@iptv-player/library';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { AccountParams } from './accountRoutes';
+
+export type MenuName = 'Home' | 'Live' | 'Movies' | 'Series' | 'Radio' | 'Search' | 'Settings';
+export type TabParams = Record<MenuName | 'Sources', undefined>;
+export type SectionName = 'languages' | 'hidden' | 'privacy' | 'account';
+
+export type StackParams = AccountParams & {
+  Welcome: undefined;
+  Main: NavigatorScreenParams<TabParams> | undefined;
+  SourceForm: { sourceId: string } | undefined;
+  Detail: ItemRef;
+  Guide: Shelf;
+  /** `shelf` is the list that previous and next channel move along. */
+  Player: { ref: PlayRef; shelf?: Shelf; startAtSec?: number };
+  SettingsSection: { section: SectionName };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type StackRoute = {
+  [Name in keyof StackParams]: {
+    name: Name;
+    component: ComponentType<ScreenProps<Name>>;
+    /** Whether it exists before the user is past Welcome, after, or always. */
+    phase: 'welcome' | 'ready' | 'always';
+  };
+}[keyof StackParams];
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

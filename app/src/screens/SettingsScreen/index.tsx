@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import SourcesGlyph from 'lucide-static/icons/satellite-dish.svg';
+import { useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Row } from '@components/Controls/Row';
+import { FocusGroup } from '@components/Focus/FocusGroup';
+import { Screen } from '@components/Screen/Screen';
+import type { SectionName } from '@navigations/types';
+import { defineStyles, useMetrics } from '@themes/metrics';
+import { palette } from '@themes/palette';
+import { SECTION_NAMES, sections } from './sections';
+
+export const SettingsScreen: FC = () => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { wide } = useMetrics();
+  const [shown, setShown] = useState<SectionName>('languages');
+  const { Content } = sections[shown];
+  const open = (section: SectionName): void =>
+    wide ? setShown(section) : navigation.navigate('SettingsSection', { section });
+
+  return (
+    <Screen inMenu title={t('common.menu.Settings')}>
+      <View style={styles.panes}>
+        <FocusGroup style={styles.list}>
+          <ScrollView focusable={false}>
+            <Row
+              label={t('sources.title')}
+              glyph={SourcesGlyph}
+              chevron
+              onPress={() => navigation.navigate('Main', { screen: 'Sources' })}
+            />
+            {SECTION_NAMES.map(name => (
+              <Row
+                key={name}
+                label={t(`settings.section.${name}`)}
+                glyph={sections[name].glyph}
+                chevron={!wide}
+                aria-selected={wide && name === shown}
+                onPress={() => open(name)}
+                onFocus={() => wide && setShown(name)}
+                style={wide && name === shown && styles.shown}
+              />
+            ))}
+          </ScrollView>
+        </FocusGroup>
+        {wide && (
+          <FocusGroup key={shown} style={styles.section}>
+            <Content />
+          </FocusGroup>
+        )}
+      </View>
+    </Screen>
+  );
+};
+
+const useStyles = defineStyles(({ size, wide }) => ({
+  panes: { flex: 1, flexDirection: 'row', gap: size(8, 60), paddingHorizontal: size(wide ? 8 : 0, 36) },
+  list: wide ? { width: size(260, 486) } : { flex: 1 },
+  shown: { backgroundColor: palette.hairline },
+  section: { flex: 1, maxWidth: size(720, 1150) },
+}));

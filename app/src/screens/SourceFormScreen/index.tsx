@@ -1,0 +1,27 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@components/Screen/Screen';
+import { FailureView, LoadingView } from '@components/Status/StateViews';
+import { useAppSelector } from '@hooks/redux';
+import { useLibraryQuery } from '@hooks/useLibraryQuery';
+import type { ScreenProps } from '@navigations/types';
+import { formOf } from '@services/sourceCheck/sourceForm';
+import { connections } from '@services/storage/connections';
+import { selectSource } from '@services/store/sources/Selectors';
+import { SourceEditor } from './SourceEditor';
+
+export const SourceFormScreen: FC<ScreenProps<'SourceForm'>> = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const sourceId = route.params?.sourceId;
+  const source = useAppSelector(state => selectSource(state, sourceId));
+  const initial = useLibraryQuery(sourceId, [], async () =>
+    formOf(source, source && (await connections.load(source.id))),
+  );
+  return (
+    <Screen title={t(sourceId ? 'sources.editTitle' : 'sources.add')} onBack={navigation.goBack}>
+      {initial.failed && <FailureView onRetry={initial.retry} />}
+      {!initial.failed && !initial.data && <LoadingView />}
+      {initial.data && <SourceEditor source={source} initial={initial.data} />}
+    </Screen>
+  );
+};

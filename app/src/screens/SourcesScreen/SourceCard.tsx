@@ -1,0 +1,119 @@
+import type { Source } from '@iptv-player/library';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@components/Controls/Button';
+import { CheckSteps } from '@components/Sources/CheckSteps';
+import { AdviceWords, ReportWords } from '@components/Sources/ReportWords';
+import { AppText } from '@components/Typography/AppText';
+import type { Tone } from '@components/Typography/tone';
+import { useAppDispatch, useAppSelector } from '@hooks/redux';
+import { useNow } from '@hooks/useNow';
+import { confirm } from '@services/dialog';
+import { attempt } from '@services/dialog/attempt';
+import { formatAgo } from '@services/i18n/format';
+import { deleteSource } from '@services/sourceCheck/savedSources';
+import {
+  selectLoginMissing,
+  selectShownSource,
+  selectSourceStatus,
+  type SourceStatus,
+} from '@services/store/sources/Selectors';
+import { recheckRequested, sourceChosen } from '@services/store/sources/Slices';
+import { defineStyles } from '@themes/metrics';
+import { palette } from '@themes/palette';
+
+const STATUS_TONES: Record<SourceStatus, Tone> = {
+  ok: 'good',
+  error: 'danger',
+  checking: 'text',
+  unchecked: 'secondary',
+};
+
+const Findings: FC<{ source: Source }> = ({ source }) => {
+  const { t } = useTranslation();
+  const check = useAppSelector(state => state.sources.checks[source.id]);
+  const loginMissing = useAppSelector(state => selectLoginMissing(state, source.id));
+  if (check) return <CheckSteps progress={check.progress} />;
+  if (!loginMissing) return source.lastCheck && <ReportWords report={source.lastCheck.report} />;
+  return (
+    <AdviceWords
+      tone="danger"
+      message={t('sources.loginMissing')}
+      nextStep={t('sources.loginMissingNext')}
+    />
+  );
+};
+
+export const SourceCard: FC<{ source: Source }> = ({ source }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { id, name, type, lastCheck } = source;
+  const status = useAppSelector(state => selectSourceStatus(state, id));
+  const loginMissing = useAppSelector(state => selectLoginMissing(state, id));
+  const shown = useAppSelector(selectShownSource)?.id === id;
+  const [deleting, setDeleting] = useState(false);
+
+  const watch = (): void => {
+    dispatch(sourceChosen(id));
+    navigation.navigate('Main', { screen: 'Home' });
+  };
+  const edit = (): void => navigation.navigate('SourceForm', { sourceId: id });
+  const remove = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('sources.deleteTitle', { name }),
+      message: t('sources.deleteMessage'),
+      action: t('sources.delete'),
+    });
+    setDeleting(sure);
+    if (sure && !(await attempt(deleteSource(source)))) setDeleting(false);
+  };
+
+  const checked = lastCheck && t('sources.lastChecked', { when: formatAgo(lastCheck.at, now) });
+  return (
+    <View role="group" aria-label={name} style={styles.card}>
+      <View>
+        <View style={styles.heading}>
+          <AppText variant="subheading" numberOfLines={2} style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="caption" strong tone={STATUS_TONES[status]}>
+            {t(`sources.status.${status}`)}
+          </AppText>
+        </View>
+        <AppText variant="caption" tone="secondary">
+          {[t(`sources.${type}`), checked].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <Findings source={source} />
+      <View style={styles.actions}>
+        <Button
+          label={t('sources.watch')}
+          variant="primary"
+          preferred={shown}
+          onPress={watch}
+          style={styles.watch}
+        />
+        <Button label={t('sources.edit')} variant="plain" onPress={edit} />
+        <Button
+          label={t('sources.recheck')}
+          variant="plain"
+          onPress={loginMissing ? edit : () => dispatch(recheckRequested(id))}
+        />
+        <Button label={t('sources.delete')} variant="plain" busy={deleting} onPress={remove} />
+      </View>
+    </View>
+  );
+};
+
+const useStyles = defineStyles(({ size }) => ({
+  card: { gap: size(14, 24), padding: size(16, 36), backgroundColor: palette.panel },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: size(12, 24) },
+  name: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: size(2, 12) },
+  watch: { minWidth: size(84, 220), minHeight: size(48, 70), paddingHorizontal: size(10, 24), flexGrow: 1 },
+}));

@@ -1,0 +1,48 @@
+import { observable } from '@utils/observable';
+
+export interface DialogOption<Value> {
+  label: string;
+  value: Value;
+}
+
+export interface DialogRequest<Value> {
+  title: string;
+  message?: string;
+  options: DialogOption<Value>[];
+  /** Given, the options are a list with this one ticked. Left out, they are buttons. */
+  current?: Value;
+  /** The words on the button that closes it, if not "Cancel". */
+  dismissLabel?: string;
+}
+
+export interface OpenDialog extends DialogRequest<unknown> {
+  id: number;
+  answer(index: number | null): void;
+}
+
+export const openDialog = observable<OpenDialog | null>(null);
+export const openNotice = observable<{ text: string } | null>(null);
+
+let lastId = 0;
+
+/** Shows the app's dialog. It resolves to the value chosen, or undefined when dismissed. */
+export const ask = <Value>(request: DialogRequest<Value>): Promise<Value | undefined> =>
+  new Promise(resolve => {
+    openDialog.get()?.answer(null);
+    openDialog.set({
+      ...request,
+      id: ++lastId,
+      answer: index => {
+        openDialog.set(null);
+        resolve(index === null ? undefined : request.options[index]?.value);
+      },
+    });
+  });
+
+type Confirmation = Omit<DialogRequest<true>, 'options' | 'current'> & { action: string };
+
+export const confirm = async ({ action, ...request }: Confirmation): Promise<boolean> =>
+  (await ask({ ...request, options: [{ label: action, value: true }] })) ?? false;
+
+/** Shows a line that closes by itself. */
+export const notify = (text: string): void => openNotice.set({ text });

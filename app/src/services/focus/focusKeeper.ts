@@ -1,0 +1,103 @@
+/** A control that the remote can land on. */
+export interface FocusTarget {
+  /** The groups that it sits in. */
+  zones: readonly object[];
+  /** False while it is disabled, or its screen is covered. */
+  reachable: boolean;
+  /** The D-pad lands here when it comes into the innermost group. */
+  entrance: boolean;
+  take(): void;
+}
+
+const RETRY_MS = 80;
+const TRIES = 6;
+
+// The platform moves focus for the D-pad. This only decides where focus goes when its holder
+// vanishes or is covered: to the reachable control that had it last.
+let recent: FocusTarget[] = [];
+let holder: FocusTarget | null = null;
+let wanted: FocusTarget | null = null;
+let awaitedZone: object | null = null;
+let displaced = false;
+let settleTimer: ReturnType<typeof setTimeout> | undefined;
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+const promote = (target: FocusTarget): void => {
+  recent = [target, ...recent.filter(other => other !== target)];
+};
+
+// A native view refuses focus until its screen is attached, so ask until it answers.
+const request = (target: FocusTarget, triesLeft = TRIES): void => {
+  clearTimeout(retryTimer);
+  displaced = false;
+  wanted = triesLeft > 0 && target !== holder ? target : null;
+  if (!wanted) return;
+  retryTimer = setTimeout(() => wanted === target && request(target, triesLeft - 1), RETRY_MS);
+  target.take();
+};
+
+const settle = (): void => {
+  const zone = awaitedZone;
+  const inZone = zone && recent.find(target => target.reachable && target.zones.includes(zone));
+  if (inZone) return preferFocus(inZone);
+  if (!displaced && (wanted ?? holder)) return;
+  const next = recent.find(target => target.reachable);
+  if (next) request(next);
+};
+
+const settleSoon = (): void => {
+  clearTimeout(settleTimer);
+  settleTimer = setTimeout(settle, 0);
+};
+
+const release = (target: FocusTarget): void => {
+  if (wanted !== target && holder !== target) return;
+  if (wanted === target) wanted = null;
+  if (holder === target) holder = null;
+  displaced = !wanted;
+};
+
+export const addFocusTarget = (target: FocusTarget): (() => void) => {
+  recent.push(target);
+  return () => {
+    recent = recent.filter(other => other !== target);
+    release(target);
+    settleSoon();
+  };
+};
+
+export const setReachable = (target: FocusTarget, reachable: boolean): void => {
+  target.reachable = reachable;
+  if (!reachable) release(target);
+  settleSoon();
+};
+
+/** Focuses the target now or, if its screen is covered, when the user comes back to it. */
+export const preferFocus = (target: FocusTarget): void => {
+  promote(target);
+  if (!target.reachable) return;
+  awaitedZone = null;
+  request(target);
+};
+
+/** Moves focus into a group, as soon as it has a control to take it. */
+export const enterFocusZone = (zone: object): void => {
+  awaitedZone = zone;
+  settleSoon();
+};
+
+export const noteFocus = (target: FocusTarget): void => {
+  const previous = holder;
+  holder = target;
+  // Android picks a view of its own when the focused one goes; that is not the user's move.
+  if (displaced || (wanted && wanted !== target)) return;
+  const byUser = !wanted;
+  wanted = null;
+  promote(target);
+  if (!byUser) return;
+  awaitedZone = null;
+  const zone = target.zones.at(-1);
+  if (!zone || previous?.zones.includes(zone)) return;
+  const entrance = recent.find(other => other.entrance && other.zones.at(-1) === zone);
+  if (entrance) preferFocus(entrance);
+};

@@ -1,0 +1,87 @@
+import { loginRule, MAX_LENGTH } from '@iptv-player/contract';
+import type { Source, SourceDraft } from '@iptv-player/library';
+import {
+  DEFAULT_SOURCE_OPTIONS,
+  hostOf,
+  isValidUserAgent,
+  normaliseConnection,
+  type Connection,
+  type SourceOptions,
+} from '@iptv-player/sources';
+import { z } from 'zod';
+
+const fields = z.object({
+  type: z.enum(['xtream', 'm3u']),
+  serverUrl: z.string(),
+  username: loginRule,
+  password: loginRule,
+  playlistUrl: z.string(),
+  guideUrl: z.string(),
+  name: z.string().max(MAX_LENGTH.name, 'too_long'),
+  userAgent: z
+    .string()
+    .refine(text => !text.trim() || isValidUserAgent(text), 'sources.form.invalidUserAgent'),
+  liveFormat: z.enum(['auto', 'hls', 'ts']),
+  guideShiftMinutes: z.number(),
+  encoding: z.string().nullable(),
+});
+
+export type SourceForm = z.infer<typeof fields>;
+
+const addressProblem = (text: string, optional: boolean): string | null => {
+  if (!text.trim()) return optional ? null : 'required';
+  if (text.length > MAX_LENGTH.address) return 'too_long';
+  const valid = normaliseConnection({ type: 'm3u', playlistUrl: text, guideUrl: null });
+  return valid ? null : 'sources.form.invalidAddress';
+};
+
+export const sourceFormSchema = fields.superRefine((form, context) => {
+  const addresses =
+    form.type === 'xtream' ? (['serverUrl'] as const) : (['playlistUrl', 'guideUrl'] as const);
+  for (const field of addresses) {
+    const message = addressProblem(form[field], field === 'guideUrl');
+    if (message) context.addIssue({ code: 'custom', path: [field], message });
+  }
+});
+
+export const formOf = (source?: Source, connection?: Connection | null): SourceForm => {
+  const options = source?.options ?? DEFAULT_SOURCE_OPTIONS;
+  const panel = connection?.type === 'xtream' ? connection : null;
+  const playlist = connection?.type === 'm3u' ? connection : null;
+  return {
+    ...options,
+    type: source?.type ?? 'xtream',
+    name: source?.name ?? '',
+    serverUrl: panel?.serverUrl ?? '',
+    username: panel?.username ?? '',
+    password: panel?.password ?? '',
+    playlistUrl: playlist?.playlistUrl ?? '',
+    guideUrl: playlist?.guideUrl ?? '',
+    userAgent: options.userAgent ?? '',
+  };
+};
+
+export const connectionOf = (form: SourceForm): Connection => {
+  const { type, serverUrl, username, password, playlistUrl, guideUrl } = form;
+  const typed: Connection =
+    type === 'xtream' ? { type, serverUrl, username, password } : { type, playlistUrl, guideUrl };
+  return normaliseConnection(typed) ?? typed;
+};
+
+export const optionsOf = (form: SourceForm): SourceOptions => ({
+  userAgent: form.userAgent.trim() || null,
+  liveFormat: form.liveFormat,
+  guideShiftMinutes: form.guideShiftMinutes,
+  encoding: form.encoding,
+});
+
+export const draftOf = (id: string, form: SourceForm): SourceDraft => ({
+  id,
+  type: form.type,
+  name: form.name.trim() || hostOf(connectionOf(form)).slice(0, MAX_LENGTH.name),
+  options: optionsOf(form),
+});
+
+/** Everything that a check depends on. The name is not part of it. */
+export const checkedPartOf = (form: SourceForm): string =>
+  JSON.stringify([connectionOf(form), optionsOf(form)]);

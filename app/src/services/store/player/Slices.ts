@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const playerSlice = createSlice({ name: 'player', initialState: {}, reducers: {} });

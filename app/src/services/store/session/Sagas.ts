@@ -1,0 +1,64 @@
+import type { SagaIterator } from 'redux-saga';
+import { call, put, take, takeEvery, takeLeading } from 'redux-saga/effects';
+import { attempt } from '@services/dialog/attempt';
+import {
+  eraseDevice,
+  getLibrary,
+  InsecurePageError,
+  startLibrary,
+  StorageBusyError,
+} from '@services/library';
+import { stopChecks } from '@services/sourceCheck/checkRun';
+import { startTelemetry, track } from '@services/telemetry';
+import { loadPreferences } from '../preferences/Sagas';
+import { loadSources } from '../sources/Sagas';
+import {
+  entered,
+  eraseEnded,
+  eraseRequested,
+  returnedToWelcome,
+  startFailed,
+  startRetried,
+  type StartFailure,
+} from './Slices';
+
+const ENTERED_FACT = 'entered';
+
+const nameFailure = (error: unknown): StartFailure => {
+  if (error instanceof StorageBusyError) return 'busy';
+  return error instanceof InsecurePageError ? 'insecure' : 'storage';
+};
+
+/** Opens the library, for as many tries as the user makes, and shows the first screen. */
+export function* startUp(): SagaIterator {
+  for (;;) {
+    try {
+      yield call(startLibrary);
+      yield call(loadPreferences);
+      yield call(loadSources);
+      const hasEntered: string | null = yield call(() => getLibrary().facts.get(ENTERED_FACT));
+      startTelemetry();
+      track({ name: 'app_opened' });
+      yield put(hasEntered ? entered() : returnedToWelcome());
+      return;
+    } catch (error) {
+      yield put(startFailed(nameFailure(error)));
+      yield take(startRetried.type);
+    }
+  }
+}
+
+function* erase(): SagaIterator {
+  const erased: boolean = yield call(() => attempt(stopChecks().then(eraseDevice)));
+  if (erased) yield put(returnedToWelcome());
+  yield put(eraseEnded({ erased }));
+}
+
+const rememberEntry = (value: string | null) => (): Promise<boolean> =>
+  attempt(getLibrary().facts.set(ENTERED_FACT, value));
+
+export function* sessionSaga(): SagaIterator {
+  yield takeEvery(entered.type, rememberEntry('yes'));
+  yield takeEvery(returnedToWelcome.type, rememberEntry(null));
+  yield takeLeading(eraseRequested.type, erase);
+}

@@ -1,0 +1,93 @@
+import type { Source } from '@iptv-player/library';
+import type { CheckReport, Connection } from '@iptv-player/sources';
+import { t } from 'i18next';
+import type { SagaIterator, Task } from 'redux-saga';
+import { call, cancel, fork, put, select, take, takeEvery } from 'redux-saga/effects';
+import { REFRESH_INTERVAL_MS } from '@configs/timings';
+import { notify } from '@services/dialog';
+import { getLibrary } from '@services/library';
+import { isOnline } from '@services/network/connectivity';
+import { runOf, startCheck, type CheckRun } from '@services/sourceCheck/checkRun';
+import { isRefreshDue } from '@services/sourceCheck/refreshRules';
+import { connections } from '@services/storage/connections';
+import { reportCrash } from '@services/telemetry';
+import { every, onForeground, onReconnect, onTopic, signalChannel } from '../channels';
+import { selectSource } from './Selectors';
+import { checkEnded, checkHandedOver, checkProgressed, recheckRequested } from './Slices';
+
+function* showProgress(sourceId: string, { progress }: CheckRun): SagaIterator {
+  const changes = signalChannel(progress.subscribe);
+  try {
+    for (;;) {
+      yield put(checkProgressed({ sourceId, progress: progress.get() }));
+      yield take(changes);
+    }
+  } finally {
+    changes.close();
+  }
+}
+
+/** Sees a saved source's check through to its end. */
+function* followCheck(sourceId: string, run: CheckRun): SagaIterator {
+  const showing: Task = yield fork(showProgress, sourceId, run);
+  try {
+    const report: CheckReport | null = yield call(() => run.finished);
+    if (report) yield call(() => getLibrary().sources.recordCheck(sourceId, report));
+  } catch (error) {
+    reportCrash(error);
+    notify(t('sources.form.checkFailed'));
+  }
+  yield cancel(showing);
+  yield call(run.stop);
+  yield put(checkEnded(sourceId));
+}
+
+function* refresh({ id: sourceId, options }: Source): SagaIterator {
+  const connection: Connection | null = yield call(() => connections.load(sourceId));
+  if (!connection || runOf(sourceId)) return;
+  yield call(followCheck, sourceId, startCheck({ sourceId, connection, options, refresh: true }));
+}
+
+const findDueSource = async (triedAt: Map<string, number>): Promise<Source | undefined> => {
+  const { sources, catalogue } = getLibrary();
+  const now = Date.now();
+  for (const source of await sources.all()) {
+    const version = `${source.id} ${source.updatedAt}`;
+    // Whatever goes wrong, and whatever the clocks say, a provider is never asked in a loop.
+    if (runOf(source.id) || now - (triedAt.get(version) ?? 0) < REFRESH_INTERVAL_MS) continue;
+    if (!isRefreshDue(source, await catalogue.importedAt(source.id), now)) continue;
+    triedAt.set(version, now);
+    return source;
+  }
+  return undefined;
+};
+
+function* keepSourcesFresh(): SagaIterator {
+  const triedAt = new Map<string, number>();
+  const chances = signalChannel(
+    onTopic('sources'),
+    onForeground,
+    onReconnect,
+    every(REFRESH_INTERVAL_MS),
+  );
+  try {
+    for (;;) {
+      const due: Source | undefined = isOnline() ? yield call(findDueSource, triedAt) : undefined;
+      yield due ? call(refresh, due) : take(chances);
+    }
+  } finally {
+    chances.close();
+  }
+}
+
+export function* checkSaga(): SagaIterator {
+  yield takeEvery(recheckRequested.match, function* ({ payload }): SagaIterator {
+    const source: Source | undefined = yield select(selectSource, payload);
+    if (source) yield call(refresh, source);
+  });
+  yield takeEvery(checkHandedOver.match, function* ({ payload }): SagaIterator {
+    const run = runOf(payload);
+    if (run) yield call(followCheck, payload, run);
+  });
+  yield call(keepSourcesFresh);
+}

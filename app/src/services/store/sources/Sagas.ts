@@ -1,0 +1,30 @@
+import type { SagaIterator } from 'redux-saga';
+import { call, put, takeEvery, takeLatest } from 'redux-saga/effects';
+import { attempt } from '@services/dialog/attempt';
+import { getLibrary } from '@services/library';
+import { connections } from '@services/storage/connections';
+import { onTopic, signalChannel } from '../channels';
+import { sourceChosen, sourcesLoaded } from './Slices';
+
+const CHOSEN_FACT = 'shownSource';
+
+const readSources = async (): Promise<ReturnType<typeof sourcesLoaded>> => {
+  const { sources, facts } = getLibrary();
+  const list = await sources.all();
+  const withoutLogin: string[] = [];
+  for (const { id } of list) {
+    if (!(await connections.load(id))) withoutLogin.push(id);
+  }
+  return sourcesLoaded({ list, withoutLogin, chosenId: await facts.get(CHOSEN_FACT) });
+};
+
+export function* loadSources(): SagaIterator {
+  yield put(yield call(readSources));
+}
+
+export function* sourcesSaga(): SagaIterator {
+  yield takeEvery(sourceChosen.match, ({ payload }) =>
+    attempt(getLibrary().facts.set(CHOSEN_FACT, payload)),
+  );
+  yield takeLatest(signalChannel(onTopic('sources')), loadSources);
+}

@@ -1,0 +1,18 @@
+export const palette = Object.freeze({
+  ground: '#000000',
+  panel: '#141414',
+  hairline: '#2A2A2B',
+  field: '#424243',
+  text: '#F1F1F1',
+  secondary: '#919191',
+  placeholder: '#BDBDBD',
+  onLight: '#1A1A1A',
+  onLightSecondary: '#555556',
+  progress: '#1866DC',
+  live: '#D2232A',
+  good: '#5FCB8B',
+  caution: '#F2B84B',
+  danger: '#FF8A80',
+  veil: 'rgba(0, 0, 0, 0.62)',
+  clear: 'transparent',
+});
