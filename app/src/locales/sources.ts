@@ -20,7 +20,8 @@ export const sources = defineMessages(
     status: { ok: 'OK', error: 'Error', checking: 'Checking', unchecked: 'Not checked' },
     lastChecked: 'Last checked {{when}}',
     loginMissing: 'This source needs its login again',
-    loginMissingNext: 'Logins are not restored from backups. Choose Edit to enter it; your lists are kept.',
+    loginMissingNext:
+      'Logins are not restored from backups. Choose Edit to enter it; your lists are kept.',
     choose: 'Choose a source',
     shown: 'Source: {{name}}',
     manage: 'Manage sources',
@@ -36,7 +37,8 @@ export const sources = defineMessages(
       advanced: 'Advanced',
       openAdvanced: 'Show that setting',
       userAgent: 'User-Agent',
-      userAgentHint: 'Only if your provider asks for one. It is sent with every request to the source.',
+      userAgentHint:
+        'Only if your provider asks for one. It is sent with every request to the source.',
       userAgentOnWeb: 'A browser always sends its own. The phone and TV apps send this one.',
       liveFormat: 'Live format',
       automatic: 'Automatic',
@@ -54,7 +56,13 @@ export const sources = defineMessages(
       stillLoading: 'You can save now. The rest loads in the background.',
       checkFailed: 'The check could not finish. Free some storage space and try again.',
     },
-    step: { waiting: 'waiting', running: 'in progress', passed: 'done', failed: 'failed', skipped: 'skipped' },
+    step: {
+      waiting: 'waiting',
+      running: 'in progress',
+      passed: 'done',
+      failed: 'failed',
+      skipped: 'skipped',
+    },
   },
   {
     title: 'Kaynaklar',
@@ -93,7 +101,8 @@ export const sources = defineMessages(
       openAdvanced: 'Bu ayarı göster',
       userAgent: 'User-Agent',
       userAgentHint: 'Yalnızca sağlayıcınız istiyorsa girin. Kaynağa giden her istekte gönderilir.',
-      userAgentOnWeb: 'Tarayıcı her zaman kendi değerini gönderir. Bunu telefon ve TV uygulamaları kullanır.',
+      userAgentOnWeb:
+        'Tarayıcı her zaman kendi değerini gönderir. Bunu telefon ve TV uygulamaları kullanır.',
       liveFormat: 'Canlı yayın biçimi',
       automatic: 'Otomatik',
       guideShift: 'Rehber saat farkı',
@@ -110,6 +119,12 @@ export const sources = defineMessages(
       stillLoading: 'Şimdi kaydedebilirsiniz. Geri kalanı arka planda yüklenir.',
       checkFailed: 'Denetim tamamlanamadı. Depolama alanında yer açıp yeniden deneyin.',
     },
-    step: { waiting: 'bekliyor', running: 'sürüyor', passed: 'tamam', failed: 'başarısız', skipped: 'atlandı' },
+    step: {
+      waiting: 'bekliyor',
+      running: 'sürüyor',
+      passed: 'tamam',
+      failed: 'başarısız',
+      skipped: 'atlandı',
+    },
   },
 );

@@ -42,7 +42,11 @@ export const Button: FC<Props> = ({
 };
 
 const useStyles = defineStyles(({ size }) => {
-  const boxed = { minWidth: size(132, 358), minHeight: size(48, 80), paddingHorizontal: size(18, 32) };
+  const boxed = {
+    minWidth: size(132, 358),
+    minHeight: size(48, 80),
+    paddingHorizontal: size(18, 32),
+  };
   return {
     button: {
       flexDirection: 'row',

@@ -79,7 +79,10 @@ export const Field: FC<FieldProps> = ({
         )}
       </View>
       {(error ?? hint) && (
-        <AppText variant="caption" tone={error ? 'danger' : 'secondary'} role={error ? 'alert' : undefined}>
+        <AppText
+          variant="caption"
+          tone={error ? 'danger' : 'secondary'}
+          role={error ? 'alert' : undefined}>
           {error ?? hint}
         </AppText>
       )}

@@ -58,7 +58,12 @@ export const Row: FC<RowProps> = ({
 
 /** One of several, ticked when chosen. */
 export const ChoiceRow: FC<RowProps & { chosen: boolean }> = ({ chosen, ...rest }) => (
-  <Row role="radio" aria-checked={chosen} trailing={chosen && <Icon glyph={CheckGlyph} />} {...rest} />
+  <Row
+    role="radio"
+    aria-checked={chosen}
+    trailing={chosen && <Icon glyph={CheckGlyph} />}
+    {...rest}
+  />
 );
 
 // Drawn here because the platform's switch takes no D-pad focus of ours and no inversion.

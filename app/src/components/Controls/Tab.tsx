@@ -33,7 +33,11 @@ const useStyles = defineStyles(({ size }) => ({
     paddingHorizontal: size(10, 22),
     justifyContent: 'center',
   },
-  underline: { paddingVertical: size(4, 4), borderBottomWidth: size(2, 3), borderColor: palette.clear },
+  underline: {
+    paddingVertical: size(4, 4),
+    borderBottomWidth: size(2, 3),
+    borderColor: palette.clear,
+  },
   selected: { borderColor: palette.text },
   onLight: { borderColor: palette.onLight },
 }));

@@ -24,7 +24,13 @@ interface Props extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
-const RemoteGroup: FC<Props> = ({ active = true, trap = false, enter = false, style, children }) => {
+const RemoteGroup: FC<Props> = ({
+  active = true,
+  trap = false,
+  enter = false,
+  style,
+  children,
+}) => {
   const parent = useContext(FocusZoneContext);
   const [zone] = useState(() => ({}));
   const zones = useMemo(() => [...parent.zones, zone], [parent.zones, zone]);

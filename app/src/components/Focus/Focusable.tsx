@@ -52,7 +52,13 @@ export const Focusable: FC<FocusableProps> = ({
   ...accessibility
 }) => {
   const styles = useStyles();
-  const target = useFocusTarget<View>({ enabled: !disabled, preferred, entrance, onPress, onLongPress });
+  const target = useFocusTarget<View>({
+    enabled: !disabled,
+    preferred,
+    entrance,
+    onPress,
+    onLongPress,
+  });
   const focused = SHOWS_FOCUS && target.focused;
   const light = filled || (focused && highlight === 'invert');
   const onLight = useContext(InvertedContext);

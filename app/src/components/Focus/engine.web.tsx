@@ -5,7 +5,15 @@ import {
   init,
   useFocusable,
 } from '@noriginmedia/norigin-spatial-navigation';
-import { createContext, useCallback, useContext, useEffect, useRef, useState, type FC } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type FC,
+} from 'react';
 import { View } from 'react-native';
 import { isTv } from '@services/device';
 import { listenForRemoteKeys } from './remoteKeys.web';

@@ -46,12 +46,15 @@ export const Screen: FC<Props> = ({ title, onBack, actions, inMenu = false, chil
 };
 
 /** A scrolling column of readable width that stays clear of the keyboard. */
-export const Column: FC<PropsWithChildren<{ scrollRef?: Ref<ScrollView> }>> = ({ scrollRef, children }) => {
+export const Column: FC<PropsWithChildren<{ scrollRef?: Ref<ScrollView> }>> = ({
+  scrollRef,
+  children,
+}) => {
   const styles = useStyles();
   return (
     <KeyboardAvoidingView behavior="padding" enabled={!isTv} style={styles.fill}>
       <ScrollView
- ref={scrollRef}
+        ref={scrollRef}
         focusable={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.column}>

@@ -30,7 +30,13 @@ export const AppText: FC<Props> = ({
   return (
     <Text
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[styles[variant], strong && styles.strong, centered && styles.centered, { color }, style]}
+      style={[
+        styles[variant],
+        strong && styles.strong,
+        centered && styles.centered,
+        { color },
+        style,
+      ]}
       {...rest}
     />
   );

@@ -57,7 +57,12 @@ export const SettingsScreen: FC = () => {
 };
 
 const useStyles = defineStyles(({ size, wide }) => ({
-  panes: { flex: 1, flexDirection: 'row', gap: size(8, 60), paddingHorizontal: size(wide ? 8 : 0, 36) },
+  panes: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: size(8, 60),
+    paddingHorizontal: size(wide ? 8 : 0, 36),
+  },
   list: wide ? { width: size(260, 486) } : { flex: 1 },
   shown: { backgroundColor: palette.hairline },
   section: { flex: 1, maxWidth: size(720, 1150) },

@@ -5,7 +5,10 @@ import type { ScreenProps } from '@navigations/types';
 import { sections } from '@screens/SettingsScreen/sections';
 
 /** A section of Settings on a screen too narrow for two panes. */
-export const SettingsSectionScreen: FC<ScreenProps<'SettingsSection'>> = ({ route, navigation }) => {
+export const SettingsSectionScreen: FC<ScreenProps<'SettingsSection'>> = ({
+  route,
+  navigation,
+}) => {
   const { t } = useTranslation();
   const { section } = route.params;
   const { Content } = sections[section];

@@ -54,7 +54,9 @@ export const AdvancedFields: FC<Props> = ({ form: { control, setValue }, open, o
               name="userAgent"
               label={t('sources.form.userAgent')}
               hint={t(
-                Platform.OS === 'web' ? 'sources.form.userAgentOnWeb' : 'sources.form.userAgentHint',
+                Platform.OS === 'web'
+                  ? 'sources.form.userAgentOnWeb'
+                  : 'sources.form.userAgentHint',
               )}
             />
           </View>

@@ -41,7 +41,9 @@ export const CheckPanel: FC<Props> = ({ check, savable, saving, ...on }) => {
               {t('sources.form.stillLoading')}
             </AppText>
           )}
-          {settingHelps && <Button label={t('sources.form.openAdvanced')} onPress={on.onAdvanced} />}
+          {settingHelps && (
+            <Button label={t('sources.form.openAdvanced')} onPress={on.onAdvanced} />
+          )}
         </View>
       ) : (
         <AppText variant="caption" tone="secondary">

@@ -77,13 +77,21 @@ export const SourceEditor: FC<Props> = ({ source, initial }) => {
   const fields = (
     <>
       <ConnectionFields form={form} onSubmit={runCheck} />
-      <AdvancedFields form={form} open={advancedOpen} onToggle={() => setAdvancedOpen(!advancedOpen)} />
+      <AdvancedFields
+        form={form}
+        open={advancedOpen}
+        onToggle={() => setAdvancedOpen(!advancedOpen)}
+      />
     </>
   );
   const panel = (
     <CheckPanel
       check={check}
-      savable={!!source && subject === checkedPartOf(initial) && !!(initial.serverUrl || initial.playlistUrl)}
+      savable={
+        !!source &&
+        subject === checkedPartOf(initial) &&
+        !!(initial.serverUrl || initial.playlistUrl)
+      }
       saving={stage !== 'editing'}
       onCheck={runCheck}
       onCancel={cancel}
@@ -96,7 +104,9 @@ export const SourceEditor: FC<Props> = ({ source, initial }) => {
     return (
       <Column scrollRef={scroller}>
         {fields}
-        <View onLayout={() => check && !advancedOpen && scroller.current?.scrollToEnd()}>{panel}</View>
+        <View onLayout={() => check && !advancedOpen && scroller.current?.scrollToEnd()}>
+          {panel}
+        </View>
       </Column>
     );
   }

@@ -115,5 +115,10 @@ const useStyles = defineStyles(({ size }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: size(12, 24) },
   name: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: size(2, 12) },
-  watch: { minWidth: size(84, 220), minHeight: size(48, 70), paddingHorizontal: size(10, 24), flexGrow: 1 },
+  watch: {
+    minWidth: size(84, 220),
+    minHeight: size(48, 70),
+    paddingHorizontal: size(10, 24),
+    flexGrow: 1,
+  },
 }));

@@ -8,7 +8,13 @@ import { rootSaga } from './rootSaga';
 import { sessionSlice } from './session/Slices';
 import { sourcesSlice } from './sources/Slices';
 
-const reducer = combineSlices(sessionSlice, preferencesSlice, sourcesSlice, playerSlice, accountSlice);
+const reducer = combineSlices(
+  sessionSlice,
+  preferencesSlice,
+  sourcesSlice,
+  playerSlice,
+  accountSlice,
+);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppStore = Store<RootState>;
