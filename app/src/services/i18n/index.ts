@@ -6,8 +6,8 @@ import type { Preferences } from '@iptv-player/library';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { Platform } from 'react-native';
 import { resources, type Language } from '@locales/index';
+import { declareLanguage } from './declareLanguage';
 
 const systemLanguage = (): Language =>
   getLocales().find(({ languageCode }) => languageCode === 'tr' || languageCode === 'en')
@@ -28,5 +28,5 @@ export const currentLanguage = (): Language => (i18next.language === 'tr' ? 'tr'
 export const applyLanguage = (preference: Preferences['uiLanguage']): void => {
   const language = preference === 'system' ? systemLanguage() : preference;
   if (language !== i18next.language) void i18next.changeLanguage(language);
-  if (Platform.OS === 'web') document.documentElement.lang = language;
+  declareLanguage(language);
 };

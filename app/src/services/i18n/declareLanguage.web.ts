@@ -1,0 +1,3 @@
+export const declareLanguage = (language: string): void => {
+  document.documentElement.lang = language;
+};
