@@ -54,7 +54,9 @@ const call = async (
     name,
     method,
     path: query ? `${path}?${query}` : path,
-    body: endpoint.body && Object.fromEntries(pick(endpoint.body, fields)),
+    body: ['POST', 'PUT'].includes(method)
+      ? Object.fromEntries(pick(endpoint.body, fields))
+      : undefined,
     access: endpoint.access,
     bearer,
     bytes: endpoint.reply === 'bytes',

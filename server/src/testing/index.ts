@@ -1,0 +1,6 @@
+export { clientOf, newDevice, newEmail, signInByEmail } from './client';
+export { startIssuer } from './issuer';
+export type { Issuer } from './issuer';
+export { startMailbox } from './mailbox';
+export type { Mailbox } from './mailbox';
+export { startPushService } from './pushService';
