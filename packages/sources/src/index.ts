@@ -12,3 +12,6 @@ export * from './net/systemClock';
 export * from './stream/streamAddress';
 export { describeStream, type StreamFormat } from './stream/streamFormat';
 export * from './wording/describeReport';
+export * from './check/runCheck';
+export { isFirewallPage, verdictOfStatus } from './net/refusal';
+export * from './xtream/questions';

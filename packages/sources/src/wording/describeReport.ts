@@ -70,6 +70,9 @@ export function describeReport(
     ]
       .filter(Boolean)
       .join('; ');
+    if (guide?.problem === 'none_named') {
+      nextStep = say('guideProblem.none_named');
+    }
   } else if (verdict === 'expired' && expiresAt !== null && expiresAt <= Date.now()) {
     message = say('expiredOn');
   } else if (verdict === 'unreachable' && platform === 'web') {

@@ -1,0 +1,84 @@
+import type { Redactor } from '../address/secrets';
+import type { ItemKind } from '../model/rows';
+import { formatOfExtension } from '../stream/streamFormat';
+import { remembering } from '../text/strings';
+
+/** `onDemand` is a film or an episode; the name decides which. */
+export type KindSign = ItemKind | 'onDemand';
+
+export interface EntryAddress {
+  /** With the source's login cut out. */
+  address: string;
+  /** The provider's id, when the address has a panel's shape. */
+  id: string | null;
+  sign: KindSign;
+}
+
+interface Folder {
+  text: string;
+  sign: KindSign | null;
+  /** The folder without its login, when it has a panel's shape. */
+  panel: string | null;
+  /** `/U/P/`, with nothing but the file's name to tell it from any other two folders. */
+  isDoubtful: boolean;
+}
+
+const PANEL_FOLDER = /^(https?:\/\/[^/]+(?:.*\/(live|movie|series))?\/)([^/]+)\/([^/]+)\/$/;
+const FOLDER_SIGNS: [string, KindSign][] = [
+  ['/live/', 'live'],
+  ['/series/', 'series'],
+  ['/movie/', 'movie'],
+  ['/movies/', 'movie'],
+  ['/vod/', 'onDemand'],
+];
+
+const signOfExtension = remembering((extension): KindSign => {
+  const format = formatOfExtension(extension);
+  if (format === 'audio' || format === 'ogg') {
+    return 'radio';
+  }
+  return ['mp4', 'mkv', 'avi', 'wmv', 'mpeg'].includes(format) ? 'onDemand' : 'live';
+});
+
+function readFolder(text: string, redactor: Redactor): Folder {
+  const [, start, kind, username = '', password = ''] = PANEL_FOLDER.exec(text) ?? [];
+  const marks = start ? redactor.marksFor(username, password) : null;
+  const path = text.toLowerCase().slice(text.indexOf('//') + 2);
+  const named = FOLDER_SIGNS.find(([folder]) => path.includes(folder))?.[1] ?? null;
+  // In a panel's address only the place counts, since a password can be the word "series".
+  const isLogin = marks?.endsWith('<password>');
+  const sign = (kind as ItemKind | undefined) ?? (isLogin ? null : named);
+  const isPanel = start && (kind || !sign);
+  return {
+    text,
+    sign,
+    panel: !isPanel ? null : marks ? `${redactor.cut(start)}${marks}/` : redactor.cut(text),
+    isDoubtful: !kind && !marks,
+  };
+}
+
+/** Neighbouring entries nearly always share their folder, which is then read once. */
+export function createAddressReader(redactor: Redactor): (address: string) => EntryAddress {
+  let folder = readFolder('', redactor);
+  return address => {
+    const query = address.indexOf('?');
+    const pathEnd = query < 0 ? address.length : query;
+    const fileStart = address.lastIndexOf('/', pathEnd) + 1;
+    if (fileStart !== folder.text.length || !address.startsWith(folder.text)) {
+      folder = readFolder(address.slice(0, fileStart), redactor);
+    }
+    const file = address.slice(fileStart, pathEnd);
+    const dot = file.lastIndexOf('.');
+    const stem = dot < 0 ? file : file.slice(0, dot);
+    const extension = dot < 0 ? '' : file.slice(dot + 1);
+    const sign = folder.sign ?? signOfExtension(extension);
+    if (folder.panel === null || !(+stem > 0) || stem.length > 20) {
+      return { address: redactor.cut(address), id: null, sign };
+    }
+    return {
+      address: folder.panel + (query < 0 ? file : redactor.cut(address.slice(fileStart))),
+      id: folder.isDoubtful && extension && extension !== 'ts' ? null : stem,
+      sign,
+    };
+  };
+}

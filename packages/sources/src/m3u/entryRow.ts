@@ -1,0 +1,139 @@
+import { decode } from 'html-entities';
+import { splitLink, unescapePart } from '../address/link';
+import { pictureAddress } from '../address/picture';
+import { withoutMarks, type Redactor } from '../address/secrets';
+import { keyForId, keyForName } from '../keys';
+import { LIMITS } from '../limits';
+import type { EpisodePlace, ItemKind, ItemRow } from '../model/rows';
+import { clip, yearInTitle } from '../text/strings';
+import type { Directives } from './directives';
+import { createAddressReader, type KindSign } from './entryAddress';
+import { withHeader, withHeaderList, type EntryHeaders } from './entryHeaders';
+import type { EntryInfo } from './entryInfo';
+import { createMarkFinder } from './episodeMark';
+
+const MOST_GROUPS = 20;
+const HEADER_ATTRIBUTES = ['user-agent', 'http-user-agent', 'referrer', 'http-referrer'];
+const TYPE_SIGNS: [RegExp, KindSign][] = [
+  [/^(?:live|tv)$/i, 'live'],
+  [/^(?:movie|film)s?$/i, 'movie'],
+  [/^(?:series?|episode|tvshows?)$/i, 'series'],
+  [/^radio$/i, 'radio'],
+  [/^vod$/i, 'onDemand'],
+];
+
+/** `tvg-shift` is in hours, signed and fractional. Null when it is absent or senseless. */
+export function shiftMinutes(hours: string | undefined): number | null {
+  const shift = Number.parseFloat(hours?.replace(',', '.') ?? '');
+  return Math.abs(shift) <= 24 ? Math.round(shift * 60) : null;
+}
+
+function statedSign(others: Map<string, string>): KindSign | null {
+  if (/^(?:true|1|yes)$/i.test(others.get('radio') ?? '')) {
+    return 'radio';
+  }
+  const type = others.get('tvg-type');
+  const typed = type && TYPE_SIGNS.find(([words]) => words.test(type))?.[1];
+  const isMedia =
+    others.get('media')?.toLowerCase() === 'true' ||
+    others.has('media-dir') ||
+    others.has('media-size');
+  return typed || (isMedia ? 'onDemand' : null);
+}
+
+function groupsIn(title: string): string[] {
+  if (title.indexOf(';') < 0) {
+    return title ? [clip(title, LIMITS.nameLength)] : [];
+  }
+  const groups = decode(title, { scope: 'strict' }).split(';', MOST_GROUPS);
+  return [...new Set(groups.map(group => clip(group.trim(), LIMITS.nameLength)))].filter(Boolean);
+}
+
+function nameFromAddress(address: string): string {
+  const link = splitLink(address);
+  const last = link?.path.split('/').filter(Boolean).pop() ?? link?.origin ?? '';
+  return unescapePart(withoutMarks(last)) || '…';
+}
+
+export type BuildRow = (
+  info: EntryInfo,
+  directives: Directives,
+  addressLine: string,
+  defaultShift: number,
+) => ItemRow;
+
+export function createRowBuilder(base: string, redactor: Redactor): BuildRow {
+  const readAddress = createAddressReader(redactor);
+  const findMark = createMarkFinder();
+
+  function headersOf(info: EntryInfo, own: EntryHeaders | null, piped: string) {
+    const stated = HEADER_ATTRIBUTES.reduce<EntryHeaders | null>((all, name) => {
+      const value = info.others?.get(name);
+      return value ? withHeader(all, name, value) : all;
+    }, null);
+    const merged = stated ? { ...stated, ...own } : own;
+    const headers = piped ? withHeaderList(merged, piped) : merged;
+    return (
+      headers &&
+      Object.fromEntries(Object.entries(headers).map(([key, value]) => [key, redactor.cut(value)]))
+    );
+  }
+
+  function placeOf(name: string, info: EntryInfo, isEpisode: boolean): EpisodePlace | null {
+    const mark = findMark(name, isEpisode);
+    if (!mark && !isEpisode) {
+      return null;
+    }
+    const showName = mark ? mark.show || clip(info.group, LIMITS.nameLength) || name : name;
+    return {
+      showKey: keyForName('series', showName),
+      showName,
+      season: mark ? mark.season : 1,
+      number: mark ? mark.number : 1,
+    };
+  }
+
+  return (info, directives, line, defaultShift) => {
+    const bar = line.indexOf('|');
+    const piped = bar >= 0 && /^\s*(?:!?[\w-]+=|$)/.test(line.slice(bar + 1));
+    const { address, id, sign: implied } = readAddress(piped ? line.slice(0, bar).trim() : line);
+    const { others, guideId, guideName } = info;
+    const name = clip(info.name || guideName || nameFromAddress(address), LIMITS.nameLength);
+
+    const stated = (others && statedSign(others)) ?? (directives.isOnDemand ? 'onDemand' : null);
+    const isKnownOnDemand = implied === 'movie' || implied === 'series';
+    const sign = stated === 'onDemand' && isKnownOnDemand ? implied : (stated ?? implied);
+    const episode =
+      sign === 'series' || sign === 'onDemand' ? placeOf(name, info, sign === 'series') : null;
+    const kind: ItemKind = episode ? 'series' : sign === 'onDemand' ? 'movie' : sign;
+    const keyKind = episode ? 'episode' : kind;
+    // "S01E01" alone is the name of an episode in every show.
+    const keyHint = episode && !name.startsWith(episode.showName) ? episode.showName : guideId;
+    const isChannel = kind === 'live' || kind === 'radio';
+
+    return {
+      key: id ? keyForId(keyKind, id) : keyForName(keyKind, name, keyHint),
+      kind,
+      name,
+      categoryIds: groupsIn(info.group),
+      image: pictureAddress(info.logo, base, redactor),
+      guideId: isChannel && guideId ? clip(guideId, LIMITS.nameLength) : null,
+      guideName: isChannel && guideName ? clip(guideName, LIMITS.nameLength) : null,
+      guideShiftMinutes: (others && shiftMinutes(others.get('tvg-shift'))) ?? defaultShift,
+      plot: null,
+      year: kind === 'movie' ? yearInTitle(name) : null,
+      rating: null,
+      stream: {
+        type: 'playlist',
+        address,
+        headers:
+          piped || others || directives.headers
+            ? headersOf(info, directives.headers, piped ? line.slice(bar + 1) : '')
+            : null,
+        formatHint: directives.formatHint,
+        drm: directives.drm,
+      },
+      episode,
+    };
+  };
+}

@@ -1,0 +1,83 @@
+import { asFailure, enforceLimit, SourceFailure } from '../failure';
+import { LIMITS, PATIENCE } from '../limits';
+import type { HttpResponse } from '../model/ports';
+import { decoderFor } from '../text/decoder';
+import { evenPieces, packingOf, type ByteSource, type Packing } from './bytes';
+import { gunzip } from './gunzip';
+import type { Session } from './session';
+
+/** A `.gz` file can be packed again by its server, and some clients pass both layers on. */
+const GZIP_LAYERS = 2;
+
+export interface Body {
+  /** The first piece of the text, to judge the reply by. `eachPiece` gives it again. */
+  head: string;
+  /** Set when the body is still packed, in a way that is not supported. */
+  packing: Packing | null;
+  /** Resolves only if the whole body came, as far as the transport can tell. */
+  eachPiece(visit: (text: string) => void | Promise<void>): Promise<void>;
+  /** Whether a stated length vouches for the end of the body. */
+  hasStatedLength: boolean;
+}
+
+/** Turns a response into text: unpacked, decoded, within the limits and in short steps. */
+export async function openBody(
+  session: Session,
+  response: HttpResponse,
+  firstBytesWithin: number,
+): Promise<Body> {
+  const { network } = session;
+  const statedLength = Number(response.header('content-length')) || Infinity;
+  // A browser hides the encoding of another origin's reply, but does report a broken one.
+  const hasStatedLength =
+    statedLength < Infinity &&
+    network.platform !== 'web' &&
+    (response.header('content-encoding') ?? 'identity') === 'identity';
+  let received = 0;
+
+  const receive: ByteSource = async () => {
+    const patience = received ? PATIENCE.idle : Math.max(PATIENCE.idle, firstBytesWithin);
+    const bytes = await session.within(patience, response.read()).catch((error: unknown) => {
+      throw asFailure(error) ?? new SourceFailure(network.isOnline() ? 'incomplete' : 'offline');
+    });
+    received += bytes?.length ?? 0;
+    enforceLimit(received, LIMITS.unpackedBytes);
+    if (!bytes && hasStatedLength && received < statedLength) {
+      throw new SourceFailure('incomplete');
+    }
+    return bytes;
+  };
+
+  let pieces = await evenPieces(receive);
+  for (let layer = 0; layer < GZIP_LAYERS && packingOf(pieces.start) === 'gzip'; layer++) {
+    pieces = await evenPieces(gunzip(pieces.read, session.pace));
+  }
+  await session.pace();
+
+  const newDecoder = () =>
+    decoderFor(pieces.start, session.options.encoding, response.header('content-type'));
+  return {
+    head: newDecoder().decode(pieces.start, { stream: true }),
+    packing: packingOf(pieces.start),
+    hasStatedLength,
+    async eachPiece(visit) {
+      const decoder = newDecoder();
+      let unpacked = 0;
+      let garbled = false;
+      const pass = (text: string) => {
+        garbled ||= text.includes('\ufffd');
+        return visit(text);
+      };
+      for (let bytes; (bytes = await pieces.read());) {
+        unpacked += bytes.length;
+        const byRatio = Math.min(received, statedLength) * LIMITS.packingRatio;
+        enforceLimit(unpacked, Math.max(byRatio, LIMITS.packingRatioFromBytes));
+        enforceLimit(unpacked, LIMITS.unpackedBytes);
+        await session.pace();
+        await pass(decoder.decode(bytes, { stream: true }));
+      }
+      await pass(decoder.decode());
+      session.garbled ||= garbled;
+    },
+  };
+}

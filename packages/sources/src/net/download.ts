@@ -1,0 +1,62 @@
+import { requestHeaders } from '../address/options';
+import { asFailure, SourceFailure } from '../failure';
+import { PATIENCE, SECOND } from '../limits';
+import type { HttpResponse } from '../model/ports';
+import { openBody, type Body } from './body';
+import { classifyNetworkError } from './networkError';
+import type { Session } from './session';
+
+export interface Download {
+  url: string;
+  /** How long the server may take to start answering. */
+  patience: number;
+  bulk?: boolean;
+}
+
+export type Reply = Body & Pick<HttpResponse, 'status' | 'url' | 'header'>;
+
+function retryDelay(response: HttpResponse, attempt: number, now: number): number {
+  const asked = response.header('retry-after')?.trim() ?? '';
+  const delay = /^\d+$/.test(asked) ? Number(asked) * SECOND : Date.parse(asked) - now;
+  return Number.isNaN(delay)
+    ? (attempt + 1) * SECOND
+    : Math.max(0, Math.min(delay, PATIENCE.longestRetryAfter));
+}
+
+/** Fetches an address, hands the reply to `consume`, and closes the connection afterwards. */
+export async function download<Result>(
+  session: Session,
+  { url, patience, bulk }: Download,
+  consume: (reply: Reply) => Promise<Result>,
+): Promise<Result> {
+  const { network } = session;
+  for (let attempt = 0; ; attempt++) {
+    await session.pace();
+    const connection = new AbortController();
+    let delay: number;
+    try {
+      const headers = requestHeaders(session.options);
+      const response = await session
+        .within(patience, network.http({ url, headers, signal: connection.signal, bulk }))
+        .catch((error: unknown) => {
+          const isOnline = network.isOnline();
+          throw (
+            (isOnline && asFailure(error)) ||
+            new SourceFailure(classifyNetworkError(error, isOnline))
+          );
+        });
+      if (response.status !== 429 || attempt === PATIENCE.retries) {
+        return await consume({
+          ...(await openBody(session, response, patience)),
+          status: response.status,
+          url: response.url,
+          header: name => response.header(name),
+        });
+      }
+      delay = retryDelay(response, attempt, network.clock.now());
+    } finally {
+      connection.abort();
+    }
+    await session.wait(delay);
+  }
+}

@@ -1,0 +1,108 @@
+import { enforceLimit } from '../failure';
+import { HOUR, LIMITS } from '../limits';
+import type { ProgrammeRow } from '../model/rows';
+import type { GuideCandidate } from '../model/sink';
+import { detach, swap } from '../text/strings';
+
+/** How long a programme with no stop is taken to last, for telling whether a guide has ended. */
+const USUAL_LENGTH = HOUR;
+
+export interface GuideChannel {
+  storedId: string;
+  /** The end of its last kept programme; 0 while it has none. */
+  until: number;
+}
+
+export interface ChannelMatcher {
+  /** Tells it of the source's channels, before the guide is read. */
+  want(candidate: GuideCandidate): void;
+  onChannel(id: string, names: string[]): void;
+  storedId(id: string): string | null;
+  onProgrammes(rows: ProgrammeRow[]): void;
+  /** After the guide is read: by exact id, by id in any case, by guide name, then by name. */
+  channelFor(candidate: GuideCandidate, now: number): GuideChannel | null;
+  /** Whether the guide has programmes for any of the channels, current or not. */
+  hasMatch(): boolean;
+}
+
+/** Not by locale: in Turkish, `I` would stop matching `i`. */
+const foldName = (name: string): string => swap(name, '_', ' ').toLowerCase();
+
+/** `prefix` keeps apart the ids of a playlist's several guides. */
+export function createChannelMatcher(prefix: string): ChannelMatcher {
+  const wantedIds = new Set<string>();
+  const wantedNames = new Set<string>();
+  const byId = new Map<string, GuideChannel>();
+  const byLowerId = new Map<string, GuideChannel[]>();
+  const byName = new Map<string, GuideChannel[]>();
+  let hasMatch = false;
+
+  const file = (index: Map<string, GuideChannel[]>, key: string, channel: GuideChannel) => {
+    const filed = index.get(key);
+    if (!filed) {
+      index.set(detach(key), [channel]);
+    } else if (filed.length < 10) {
+      filed.push(channel);
+    }
+  };
+
+  function register(id: string): GuideChannel {
+    const own = detach(id);
+    const channel = { storedId: prefix + own, until: 0 };
+    byId.set(own, channel);
+    enforceLimit(byId.size, LIMITS.entries);
+    file(byLowerId, own.toLowerCase(), channel);
+    return channel;
+  }
+
+  const wantedById = (id: string) =>
+    byId.get(id) ?? (wantedIds.has(id.toLowerCase()) ? register(id) : null);
+
+  return {
+    want({ name, guideId, guideName }) {
+      wantedNames.add(foldName(name));
+      if (guideName) {
+        wantedNames.add(foldName(guideName));
+      }
+      if (guideId) {
+        wantedIds.add(guideId.toLowerCase());
+      }
+    },
+    onChannel(id, names) {
+      let channel = wantedById(id);
+      for (const name of names.map(foldName)) {
+        if (wantedNames.has(name)) {
+          file(byName, name, (channel ??= register(id)));
+        }
+      }
+    },
+    storedId(id) {
+      const channel = wantedById(id);
+      hasMatch ||= channel !== null;
+      return channel && channel.storedId;
+    },
+    onProgrammes(rows) {
+      let channel: GuideChannel | undefined;
+      for (const { channelId, start, stop } of rows) {
+        if (channel?.storedId !== channelId) {
+          channel = byId.get(channelId.slice(prefix.length));
+        }
+        if (channel) {
+          channel.until = Math.max(channel.until, stop ?? start + USUAL_LENGTH);
+        }
+      }
+    },
+    channelFor({ name, guideId, guideName }, now) {
+      const current = (channels?: GuideChannel[]) => channels?.find(({ until }) => until > now);
+      // `rtl` and `RTL` can be two channels, so an exact id rules out the other spellings.
+      const exact = byId.get(guideId ?? '');
+      return (
+        current(exact ? [exact] : byLowerId.get(guideId?.toLowerCase() ?? '')) ??
+        current(byName.get(foldName(guideName ?? ''))) ??
+        current(byName.get(foldName(name))) ??
+        null
+      );
+    },
+    hasMatch: () => hasMatch,
+  };
+}

@@ -1,0 +1,140 @@
+import { enforceLimit } from '../failure';
+import { DAY, LIMITS } from '../limits';
+import type { ProgrammeRow } from '../model/rows';
+import { clip, remembering } from '../text/strings';
+import { attributeReader, childReader, flattenSections } from './markup';
+import { parseGuideTime } from './time';
+
+const PROGRAMME = '<programme';
+const CHANNEL = '<channel';
+/** The empty root `<tv/>` is a whole guide too. */
+const ROOT_END = /<\/tv\s*>|<tv(?:\s[^<>]*)?\/>/;
+
+const [readId, readChannel, readStart, readStop] = [
+  attributeReader('id'),
+  attributeReader('channel'),
+  attributeReader('start'),
+  attributeReader('stop'),
+];
+const [displayNames, titles, subTitles, descriptions] = [
+  childReader('display-name'),
+  childReader('title'),
+  childReader('sub-title'),
+  childReader('desc'),
+];
+
+export interface GuideInterest {
+  language: string;
+  /** Programmes outside this span are dropped. */
+  from: number;
+  to: number;
+  /** Added to every time, in milliseconds. */
+  shift: number;
+  onChannel(id: string, names: string[]): void;
+  /** The id to keep a channel's programmes under, or null to drop them unread. */
+  storedId(id: string): string | null;
+}
+
+export interface GuideReader {
+  /** Returns the programmes that this text completes. */
+  push(text: string): ProgrammeRow[];
+  end(): { rows: ProgrammeRow[]; isWhole: boolean };
+}
+
+/** `<` cannot occur in an attribute, though `>` can. */
+function startTagOf(element: string): string {
+  const end = element.indexOf('<');
+  return end < 0 ? element : element.slice(0, end);
+}
+
+/**
+ * An element reaches to the start of the next one, so a missing end tag or any other fault in the
+ * markup costs one programme at most.
+ */
+export function createGuideReader(interest: GuideInterest): GuideReader {
+  const { from, to, shift } = interest;
+  const language = interest.language.toLowerCase().split(/[-_]/)[0] ?? '';
+  const timeOf = remembering(text => parseGuideTime(text) + shift);
+  let lastElement = '';
+  let unfinishedSection = '';
+  let lastChannel = '';
+  let channelId: string | null = null;
+
+  function readProgramme(element: string): ProgrammeRow | null {
+    const tag = startTagOf(element);
+    const channel = readChannel(tag);
+    if (channel !== lastChannel) {
+      lastChannel = channel;
+      channelId = interest.storedId(channel.trim());
+    }
+    if (channelId === null) {
+      return null;
+    }
+    const start = timeOf(readStart(tag));
+    const stated = timeOf(readStop(tag));
+    const stop = stated > start ? stated : null;
+    // With no stop it lasts until the next one, which may not have been read yet.
+    if (!(start < to && (stop ?? start + DAY) > from)) {
+      return null;
+    }
+    const title = titles.best(element, language) || subTitles.best(element, language);
+    if (!title) {
+      return null;
+    }
+    return {
+      channelId,
+      start,
+      stop,
+      title: clip(title.indexOf('\n') < 0 ? title : title.replace(/\s+/g, ' '), LIMITS.nameLength),
+      description: clip(descriptions.best(element, language), LIMITS.plotLength) || null,
+    };
+  }
+
+  function readChannels(text: string): void {
+    for (const element of text.split(CHANNEL).slice(1)) {
+      const id = readId(startTagOf(element)).trim();
+      if (id) {
+        interest.onChannel(
+          id,
+          displayNames.all(element).map(name => name.text),
+        );
+        lastChannel = '';
+        channelId = null;
+      }
+    }
+  }
+
+  function readElements(text: string): ProgrammeRow[] {
+    const rows: ProgrammeRow[] = [];
+    const hasChannels = text.includes(CHANNEL);
+    const elements = text.split(PROGRAMME);
+    for (let index = 0; index < elements.length; index++) {
+      const element = elements[index] as string;
+      const row = index ? readProgramme(element) : null;
+      if (row) {
+        rows.push(row);
+      }
+      if (hasChannels) {
+        readChannels(element);
+      }
+    }
+    return rows;
+  }
+
+  return {
+    push(piece) {
+      const [flat, section] = flattenSections(unfinishedSection + piece);
+      const text = lastElement + flat;
+      const lastProgramme = Math.max(0, text.lastIndexOf(PROGRAMME));
+      const cut = text.includes(CHANNEL, lastProgramme) ? text.lastIndexOf(CHANNEL) : lastProgramme;
+      unfinishedSection = section;
+      lastElement = text.slice(cut);
+      enforceLimit(lastElement.length + section.length, LIMITS.entryLength);
+      return readElements(text.slice(0, cut));
+    },
+    end() {
+      const text = lastElement + unfinishedSection;
+      return { rows: readElements(text), isWhole: ROOT_END.test(text) };
+    },
+  };
+}
