@@ -1,0 +1,54 @@
+import { setImmediate } from 'node:timers/promises';
+import { openLibrary, type Library } from '@iptv-player/library';
+import { openNodeDatabase } from '@iptv-player/library/node';
+import { httpOverFetch, runCheck, systemClock, type Network } from '@iptv-player/sources';
+import type { Command } from 'commander';
+import type { CheckFlags } from '.';
+import { asJson, asText } from './formats';
+import { listPages } from './listing';
+import { readRequest } from './request';
+import { print, showStatus } from './terminal';
+import { describeProgress, LANGUAGE } from './wording';
+
+const SOURCE_ID = 'checked';
+
+/** SQLite keeps a nameless database in a file that goes with the process, however that ends. */
+const TEMPORARY_FILE = '';
+
+const network: Network = {
+  http: httpOverFetch(fetch),
+  clock: { ...systemClock, breathe: () => setImmediate() },
+  platform: 'node',
+  isOnline: () => true,
+};
+
+async function openTemporaryLibrary(): Promise<Library> {
+  const catalogue = openNodeDatabase(TEMPORARY_FILE);
+  await catalogue.exec('PRAGMA journal_mode = MEMORY');
+  return openLibrary({ user: openNodeDatabase(), catalogue }, network.clock);
+}
+
+/** Resolves to the exit status. */
+export async function run(address: string, flags: CheckFlags, command: Command): Promise<number> {
+  const { connection, options } = await readRequest(address, flags, command);
+  const library = await openTemporaryLibrary();
+  const running = await library.beginImport(SOURCE_ID);
+  const report = await runCheck({
+    connection,
+    options,
+    language: LANGUAGE,
+    acceptHeaderless: false,
+    sink: running.sink,
+    network,
+    signal: new AbortController().signal,
+    onProgress: progress => process.stderr.isTTY && showStatus(describeProgress(progress)),
+  }).finally(() => showStatus(''));
+  if (report.verdict === 'ok') {
+    await running.publish();
+  }
+  await running.close();
+
+  const format = flags.json ? asJson : asText;
+  await print(format(report, flags.list ? listPages(library, SOURCE_ID, Date.now()) : null));
+  return report.verdict === 'ok' ? 0 : 1;
+}
