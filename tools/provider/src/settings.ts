@@ -9,7 +9,8 @@ export type StreamFault = (
   | { type: 'needsHeaders'; headers: Record<string, string> }
   /**
    * After that much video the stream ends cleanly, goes silent, or loses its connection.
-   * In a film, `afterSec` is a position, and holds to within about half a minute.
+   * In a film, `afterSec` is a position, and the bytes soon after it are withheld. Chromium
+   * notices a break at its next read, up to 25 s of playing later.
    */
   | { type: 'ends' | 'stalls' | 'breaks'; afterSec: number }
 ) & {

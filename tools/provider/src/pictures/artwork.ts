@@ -36,7 +36,7 @@ export function drawLogo(id: number, name: string): string {
     240,
     `<linearGradient id="g" x2="1" y2="1"><stop stop-color="${light}"/><stop offset="1" stop-color="${dark}"/></linearGradient>` +
       `<rect width="240" height="240" fill="url(#g)"/>${cycle(EMBLEMS, id)}` +
-      `<text x="120" y="196" font-size="${sizeToFit(word, 230, 52)}" ${LETTERING}>${escapeXml(word)}</text>`,
+      `<text x="120" y="196" font-size="${sizeToFit(word, 208, 48)}" ${LETTERING}>${escapeXml(word)}</text>`,
   );
 }
 

@@ -7,6 +7,8 @@ import { LIVE_SEGMENT_SEC, liveSegment } from './media';
 const SEGMENT_MS = LIVE_SEGMENT_SEC * 1000;
 /** What a new viewer gets at once. */
 const BURST_SEGMENTS = 3;
+/** Chromium reads about 200 KB of an MP3 stream before it plays any. */
+const MP3_BURST_SEGMENTS = 12;
 const WINDOW_SEGMENTS = 8;
 
 /** One viewer's part of a broadcast that began with the provider. */
@@ -18,7 +20,7 @@ interface Viewing {
   fate(): 'ends' | 'stalls' | 'breaks' | null;
 }
 
-function tuneIn(startedAt: number, fault: StreamFault | null): Viewing {
+function tuneIn(startedAt: number, fault: StreamFault | null, burst: number): Viewing {
   const tunedAt = Date.now();
   const onAir = (): number => Math.floor((Date.now() - startedAt) / SEGMENT_MS);
   const first = onAir();
@@ -26,7 +28,7 @@ function tuneIn(startedAt: number, fault: StreamFault | null): Viewing {
   const last = first + Math.ceil((cut?.afterSec ?? Infinity) / LIVE_SEGMENT_SEC);
   return {
     first,
-    edge: () => Math.min(onAir() + BURST_SEGMENTS, last),
+    edge: () => Math.min(onAir() + burst, last),
     fate: () => (cut && Date.now() >= tunedAt + cut.afterSec * 1000 ? cut.type : null),
   };
 }
@@ -38,7 +40,11 @@ export function sendBroadcast(
   segment: (sequence: number) => Buffer,
   fault: StreamFault | null,
 ): void {
-  const viewing = tuneIn(state.startedAt, fault);
+  const viewing = tuneIn(
+    state.startedAt,
+    fault,
+    format === 'mp3' ? MP3_BURST_SEGMENTS : BURST_SEGMENTS,
+  );
   let next = viewing.first;
   const catchUp = (): void => {
     while (next < viewing.edge()) {
@@ -61,7 +67,7 @@ export function hlsBroadcast(
   media: string,
   fault: StreamFault | null,
 ): HlsStream {
-  const viewing = tuneIn(state.startedAt, fault);
+  const viewing = tuneIn(state.startedAt, fault, BURST_SEGMENTS);
   return {
     renditions: folder => ['#EXT-X-STREAM-INF:BANDWIDTH=200000', `${folder}/live.m3u8`],
     answer(exchange, file) {

@@ -9,14 +9,17 @@ export interface VideoFile {
   durationSec: number;
 }
 
-/** Chromium reads in blocks of this size, and asks again from a block's start. */
+/** Chromium reads in blocks of this size. */
 const BLOCK = 32_768;
 
-/** The first whole block after `afterSec`, taking the bit rate as even. */
+/** Long enough for the player to start before its connection is lost. */
+const BREAK_AFTER_MS = 2000;
+
+/** Where to cut so that `afterSec` still plays, taking the bit rate as even. */
 function offsetOf(afterSec: number, bytes: Buffer, durationSec: number): number {
   const pictures = Math.max(0, bytes.indexOf('mdat'));
   const offset = pictures + ((bytes.length - pictures) * afterSec) / durationSec;
-  return Math.ceil(offset / BLOCK) * BLOCK;
+  return Math.ceil(offset / BLOCK + 1) * BLOCK;
 }
 
 /** Sends a file or a range of it, and tells whether the player has now met the fault. */
@@ -50,6 +53,9 @@ export function sendFile(exchange: Exchange, file: VideoFile, fault: StreamFault
     response.end(bytes.subarray(start, end + 1));
     return false;
   }
-  response.write(bytes.subarray(start, cut), () => stalls || response.destroy());
+  response.write(bytes.subarray(start, cut));
+  if (!stalls) {
+    setTimeout(() => response.destroy(), BREAK_AFTER_MS).unref();
+  }
   return stalls;
 }
