@@ -1,5 +1,5 @@
 const esmOnly = (...names) => [`/node_modules/(?!(${names.join('|')}))`];
-const SHARED_ESM = ['@exodus/bytes', 'iso-639-2'];
+const SHARED_ESM = ['media-captions', '@exodus/bytes', 'iso-639-2'];
 
 const appProject = platform => ({
   displayName: platform,
