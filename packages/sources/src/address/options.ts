@@ -26,7 +26,7 @@ export function isValidEncoding(label: string): boolean {
 }
 
 /** Printable ASCII only: anything else could forge a header, and Android's client throws on it. */
-export const isValidUserAgent = (text: string): boolean => /^[ -~]{1,256}$/.test(text.trim());
+export const isValidUserAgent = (text: string): boolean => /^[ -~]{1,512}$/.test(text.trim());
 
 /** The headers of every request to the source, streams and pictures included. */
 export function requestHeaders({

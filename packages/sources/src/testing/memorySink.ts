@@ -1,0 +1,89 @@
+import type { CategoryRow, ItemRow, ProgrammeRow } from '../model/rows';
+import type { CatalogueSink, GuideMatch, ListName } from '../model/sink';
+
+export interface Stored {
+  items: ItemRow[];
+  categories: CategoryRow[];
+  programmes: ProgrammeRow[];
+  links: GuideMatch[];
+  committed: (ListName | 'guide')[];
+  discarded: (ListName | 'guide')[];
+}
+
+const PAGE = 1000;
+const isChannel = ({ kind }: ItemRow) => kind === 'live' || kind === 'radio';
+
+/** Keeps what is committed. With `keepRows` off it serialises rows, and keeps only channels. */
+export function createMemorySink(keepRows = true): { sink: CatalogueSink; stored: Stored } {
+  const stored: Stored = {
+    items: [],
+    categories: [],
+    programmes: [],
+    links: [],
+    committed: [],
+    discarded: [],
+  };
+  const sink: CatalogueSink = {
+    async openList(list, categories) {
+      const staged = new Map<string, ItemRow>();
+      return {
+        async add(rows) {
+          if (!keepRows) {
+            JSON.stringify(rows);
+          }
+          for (const row of keepRows ? rows : rows.filter(isChannel)) {
+            staged.set(row.key + JSON.stringify(row.stream), row);
+          }
+        },
+        async commit() {
+          const counts = { live: 0, movie: 0, series: 0, radio: 0 };
+          const shows = new Set<string>();
+          staged.forEach(row => {
+            stored.items.push(row);
+            if (row.episode) {
+              shows.add(row.episode.showKey);
+            } else {
+              counts[row.kind]++;
+            }
+          });
+          stored.categories.push(...categories);
+          stored.committed.push(list);
+          return { ...counts, series: counts.series + shows.size };
+        },
+        async discard() {
+          stored.discarded.push(list);
+        },
+      };
+    },
+    async openGuide() {
+      const programmes: ProgrammeRow[] = [];
+      const links: GuideMatch[] = [];
+      return {
+        async eachCandidatePage(visit) {
+          const channels = stored.items.filter(isChannel);
+          for (let at = 0; at < channels.length; at += PAGE) {
+            visit(channels.slice(at, at + PAGE));
+          }
+        },
+        async add(rows) {
+          if (keepRows) {
+            programmes.push(...rows);
+          } else {
+            JSON.stringify(rows);
+          }
+        },
+        async link(matches) {
+          links.push(...matches);
+        },
+        async commit() {
+          Object.assign(stored, { programmes, links });
+          stored.committed.push('guide');
+        },
+        async discard() {
+          stored.discarded.push('guide');
+        },
+      };
+    },
+  };
+  return { sink, stored };
+}
