@@ -15,3 +15,5 @@ export * from './wording/describeReport';
 export * from './check/runCheck';
 export { isFirewallPage, verdictOfStatus } from './net/refusal';
 export * from './xtream/questions';
+export { packingOf } from './net/bytes';
+export { decoderFor } from './text/decoder';
