@@ -7,6 +7,8 @@ export interface Trouble {
   cause: EngineFault | { kind: 'ended' | 'silence' };
   started: boolean;
   playedSec: number;
+  /** Where it last really played. */
+  positionSec: number;
 }
 
 export interface StreamObserver {
@@ -38,6 +40,7 @@ export class StreamWatch {
   private movedSinceBeat = false;
   private silentSec = 0;
   private playedSec = 0;
+  private positionSec = 0;
   private seeking: { toSec: number; giveUpAt: number } | null = null;
 
   constructor(
@@ -82,7 +85,8 @@ export class StreamWatch {
     }
     this.closed = true;
     this.cancelBeat();
-    const trouble = cause && { cause, started: this.started, playedSec: this.playedSec };
+    const { started, playedSec, positionSec } = this;
+    const trouble = cause && { cause, started, playedSec, positionSec };
     this.settle(this.engine.close().then(() => trouble));
   }
 
@@ -136,6 +140,7 @@ export class StreamWatch {
       return;
     }
     this.seeking = null;
+    this.positionSec = positionSec;
     this.observer.moved(positionSec);
   }
 

@@ -152,7 +152,9 @@ export class Viewing {
 
   private fail(failure: Failure): void {
     this.progress.save();
-    this.stage.engine.rest();
+    if (!MENDED_BY_NETWORK.includes(failure.code)) {
+      this.stage.engine.rest();
+    }
     this.enter('failed', { failure });
   }
 

@@ -35,11 +35,14 @@ export async function pursue(pursuit: Pursuit): Promise<Failure | null> {
     if (!trouble || signal.aborted) {
       return null;
     }
-    const finding = await diagnose(trouble, candidate, playable, {
-      hasOtherReading: recovery.hasOtherReading(candidate),
-      probe: () => line.take(signal, () => probe(network, candidate.url, playable.headers, signal)),
-      askAccount: () => askAccount(playable, signal),
-    });
+    const finding =
+      recovery.presumed(trouble) ??
+      (await diagnose(trouble, candidate, playable, {
+        hasOtherReading: recovery.hasOtherReading(candidate),
+        probe: () =>
+          line.take(signal, () => probe(network, candidate.url, playable.headers, signal)),
+        askAccount: () => askAccount(playable, signal),
+      }));
     if (signal.aborted) {
       return null;
     }

@@ -1,18 +1,24 @@
+import type { Trouble } from '../detection/StreamWatch';
 import { isWrongFormStatus, type Finding } from '../diagnosis/diagnose';
 import type { Failure, FailureCode } from '../model/failure';
 import type { Candidate, StreamPlan } from '../model/playable';
 import type { RecoveryStatus } from '../model/state';
-import { BUSY_DELAYS_MS, RECHECK_DELAY_MS, RECONNECT_DELAYS_MS, STEADY_SEC } from '../timings';
+import {
+  BUSY_DELAYS_MS,
+  FILM_GAIN_SEC,
+  RECHECK_DELAY_MS,
+  RECONNECT_DELAYS_MS,
+  SECOND_TRY_DELAYS_MS,
+  STEADY_SEC,
+} from '../timings';
 
 export type Step =
   /** `recheck` diagnoses the same trouble again, without opening the stream. */
   | { action: 'open' | 'recheck'; candidate: Candidate; delayMs: number; status: RecoveryStatus }
   | { action: 'give_up'; failure: Failure };
 
-export interface Attempt {
+export interface Attempt extends Trouble {
   candidate: Candidate;
-  started: boolean;
-  playedSec: number;
   /** The provider may still be counting a stream of ours that has closed. */
   mayLinger: boolean;
 }
@@ -26,6 +32,7 @@ const FINAL: FailureCode[] = [
   'rate_limited',
 ];
 const SHORT_RUNS_BEFORE_SWITCH = 2;
+const WAITS_ON_SUSPICION = 4;
 
 const same = (a: Candidate, b: Candidate): boolean => a.url === b.url && a.format === b.format;
 
@@ -38,7 +45,9 @@ export class Recovery {
   private busyWaits = 0;
   private shortRuns = 0;
   private rechecked = false;
-  private doubted = false;
+  private secondTries = 0;
+  private standing: Finding | null = null;
+  private furthestSec = 0;
 
   /** `proven` is a candidate that has played, and so has earned the patience of a reconnection. */
   constructor(
@@ -54,6 +63,14 @@ export class Recovery {
     return this.untried.some(other => other.url === candidate.url && !same(other, candidate));
   }
 
+  /**
+   * While waiting for a connection, an engine that fails with no reason is taken to be refused
+   * still. Another probe could take the connection just as it comes free.
+   */
+  presumed({ started, cause }: Trouble): Finding | null {
+    return !started && cause.kind === 'unknown' ? this.standing : null;
+  }
+
   after(attempt: Attempt, finding: Finding): Step {
     const { candidate } = attempt;
     const { failure, reading } = finding;
@@ -64,17 +81,21 @@ export class Recovery {
     if (reading && !this.tried.some(other => same(other, reading))) {
       return this.switchTo(reading);
     }
-    const patience = this.isBusy(attempt, finding) && this.waitForLine(candidate, finding);
+    const patience = this.waitForLine(attempt, finding);
     if (patience) {
       return patience;
     }
     if (failure.code === 'connection_limit') {
       return { action: 'give_up', failure };
     }
-    if (finding.probe === 'served' && !this.doubted && failure.code !== 'timeout') {
-      // What stopped the engine may have passed before the probe came.
-      this.doubted = true;
-      return this.switchTo(candidate);
+    if (finding.probe === 'served' && failure.code !== 'timeout') {
+      // What stopped the engine may have passed before the probe came, and the probe's own
+      // connection may then stop the next try.
+      const delayMs = SECOND_TRY_DELAYS_MS[this.secondTries];
+      if (delayMs !== undefined && (this.secondTries === 0 || attempt.mayLinger)) {
+        this.secondTries += 1;
+        return this.switchTo(candidate, delayMs);
+      }
     }
     if (!this.proven || !same(candidate, this.proven)) {
       const other = this.fallBackFrom(candidate, finding);
@@ -87,13 +108,20 @@ export class Recovery {
       : { action: 'give_up', failure: this.mostTelling(failure) };
   }
 
-  private record({ candidate, started, playedSec }: Attempt): void {
+  private record({ candidate, started, playedSec, positionSec }: Attempt): void {
+    this.standing = null;
     this.tried.push(candidate);
     this.untried = this.untried.filter(other => !same(other, candidate));
     if (!started) {
       return;
     }
-    const steady = playedSec >= STEADY_SEC[this.live ? 'live' : 'film'];
+    // A film that cannot seek plays the same stretch each time, which is no progress.
+    const gainedSec = positionSec - this.furthestSec;
+    const playedLong = playedSec >= STEADY_SEC;
+    const steady = this.live
+      ? playedLong
+      : (playedLong ? Math.abs(gainedSec) : gainedSec) >= FILM_GAIN_SEC;
+    this.furthestSec = steady ? positionSec : this.furthestSec;
     this.proven = candidate;
     this.busyWaits = 0;
     this.rechecked = false;
@@ -101,27 +129,36 @@ export class Recovery {
     this.shortRuns = steady ? 0 : this.shortRuns + 1;
   }
 
-  /** Some providers say "too many connections" with a plain 403 or 503. */
-  private isBusy({ mayLinger, candidate }: Attempt, { failure, hasRoom }: Finding): boolean {
-    const isVague = !candidate.guessed && [403, 503].includes(failure.httpStatus ?? 0);
+  /** How many waits a refusal is worth. Some providers say "too many" with a plain 403 or 503. */
+  private patienceFor({ mayLinger, candidate }: Attempt, { failure, hasRoom }: Finding): number {
+    if (failure.code === 'connection_limit') {
+      return BUSY_DELAYS_MS.length;
+    }
+    if (!mayLinger || candidate.guessed || ![403, 503].includes(failure.httpStatus ?? 0)) {
+      return 0;
+    }
     // The panel can have found room in the moment since the refusal, which is worth one more try.
-    const couldBeUs = mayLinger && (!hasRoom || this.busyWaits === 0);
-    return failure.code === 'connection_limit' || (isVague && couldBeUs);
+    return hasRoom ? 1 : WAITS_ON_SUSPICION;
   }
 
-  private waitForLine(candidate: Candidate, finding: Finding): Step | null {
-    const attempts = BUSY_DELAYS_MS.length;
+  private waitForLine(attempt: Attempt, finding: Finding): Step | null {
+    const { candidate } = attempt;
+    const attempts = this.patienceFor(attempt, finding);
     const delayMs = BUSY_DELAYS_MS[this.busyWaits];
-    if (delayMs !== undefined) {
+    if (delayMs !== undefined && this.busyWaits < attempts) {
       this.busyWaits += 1;
       const status = { reason: 'busy', attempt: this.busyWaits, attempts } as const;
-      // If the engine was served, it is the probe that needs the line, not the stream.
-      return { action: finding.engineServed ? 'recheck' : 'open', candidate, delayMs, status };
+      if (finding.engineServed) {
+        // It is the probe that needs the line, not the stream.
+        return { action: 'recheck', candidate, delayMs, status };
+      }
+      this.standing = finding.probe ? finding : null;
+      return { action: 'open', candidate, delayMs, status };
     }
-    if (finding.probe === 'refused' && !this.rechecked) {
-      // Each probe may have been refused only because the engine had just been let in.
+    if (finding.failure.code === 'connection_limit' && finding.probe && !this.rechecked) {
+      // The probe may have been refused only because the engine had just been let in.
       this.rechecked = true;
-      this.doubted = true;
+      this.secondTries = SECOND_TRY_DELAYS_MS.length;
       const status = { reason: 'busy', attempt: attempts, attempts } as const;
       return { action: 'recheck', candidate, delayMs: RECHECK_DELAY_MS, status };
     }
@@ -136,10 +173,10 @@ export class Recovery {
     return this.untried[0];
   }
 
-  private switchTo(candidate: Candidate): Step {
+  private switchTo(candidate: Candidate, delayMs = 0): Step {
     const attempt = this.tried.length;
     const status = { reason: 'format', attempt, attempts: attempt } as const;
-    return { action: 'open', candidate, delayMs: 0, status };
+    return { action: 'open', candidate, delayMs, status };
   }
 
   private reconnect(proven: Candidate, failure: Failure | null): Step {

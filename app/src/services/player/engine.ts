@@ -1,0 +1,14 @@
+import type { Clock } from '@iptv-player/sources';
+import { isPictureInPictureSupported } from 'expo-video';
+
+import { expoEngine } from './native/expoEngine';
+import { sharedClock, sharedPlayer } from './native/sharedPlayer';
+
+export const playerClock: Clock = sharedClock;
+export const engine = expoEngine(sharedPlayer, sharedClock);
+export const hasPictureInPicture = (): boolean => isPictureInPictureSupported();
+
+/** Does ahead of time what would delay the first picture. */
+export const warmUpEngine = (): void => {
+  sharedPlayer();
+};

@@ -1,0 +1,135 @@
+import { resumePosition, type Library, type PlayRef, type Progress } from '@iptv-player/library';
+import {
+  isLiveKind,
+  planStream,
+  withinTime,
+  type Failure,
+  type Playable,
+} from '@iptv-player/playback';
+import { fetchAccount, streamAddress, streamHeaders } from '@iptv-player/sources';
+
+import { attempt } from '@services/dialog/attempt';
+import { getLibrary } from '@services/library';
+import { noteHost } from '@services/network/hosts';
+import { networkFor } from '@services/network/sourceNetwork';
+import { connections } from '@services/storage/connections';
+import { playerClock } from './engine';
+import type { HandedStream } from './handOver';
+
+export interface PlayTarget {
+  ref: PlayRef;
+  /** Left out, it resumes where that is on offer. */
+  startAtSec?: number;
+}
+
+const NEWER_PROGRESS_LIMIT_MS = 1500;
+const FORMAT_FACT = 'streamFormats';
+
+let fetchNewerProgress: (() => Promise<unknown>) | null = null;
+
+/** `hook` is awaited briefly before a film or episode resumes, to bring in newer progress. */
+export const beforeResume = (hook: (() => Promise<unknown>) | null): void => {
+  fetchNewerProgress = hook;
+};
+
+const readProgress = async (library: Library, target: PlayTarget): Promise<Progress | null> => {
+  if (fetchNewerProgress && target.startAtSec === undefined) {
+    // This device's own progress is good enough when the backend is slow or away.
+    await withinTime(playerClock, NEWER_PROGRESS_LIMIT_MS, null, fetchNewerProgress).catch(
+      () => null,
+    );
+  }
+  return library.progress.get(target.ref);
+};
+
+const lookUp = async (ref: PlayRef) => {
+  const { sources, catalogue } = getLibrary();
+  const [all, item, locator, connection] = await Promise.all([
+    sources.all(),
+    catalogue.item(ref),
+    catalogue.stream(ref, ref.episodeKey),
+    connections.load(ref.sourceId),
+  ]);
+  const source = all.find(({ id }) => id === ref.sourceId);
+  return source && item && locator ? { source, item, locator, connection } : null;
+};
+
+/** Gathers what the state machine needs. The addresses in it go no further than the engine. */
+export const loadPlayable = async (target: PlayTarget): Promise<Playable | Failure> => {
+  const library = getLibrary();
+  const { ref } = target;
+  const [found, preferences, formatFact] = await Promise.all([
+    lookUp(ref),
+    library.preferences.get(),
+    library.facts.get(FORMAT_FACT, ref.sourceId),
+  ]);
+  if (!found?.connection) {
+    return { code: found ? 'login_missing' : 'item_missing' };
+  }
+  const { source, item, locator, connection } = found;
+  const { kind, name: title } = item;
+  const progress = isLiveKind(kind) ? null : await readProgress(library, target);
+  const network = { ...networkFor(source.id, 'stream'), clock: playerClock };
+  const formats = JSON.parse(formatFact ?? '{}') as Record<string, string>;
+  const report = source.lastCheck?.report;
+  const isPanel = connection.type === 'xtream' || report?.type === 'xtream';
+  const headers = streamHeaders(connection, locator, source.options);
+  const plan = planStream({
+    connection,
+    locator,
+    kind,
+    platform: network.platform,
+    outputFormats: report?.account?.outputFormats ?? [],
+    liveFormat: source.options.liveFormat,
+    remembered: formats[kind] ?? null,
+  });
+  plan.candidates.forEach(({ url }) => noteHost(url, 'stream', source.id));
+
+  return {
+    kind,
+    title,
+    plan,
+    headers,
+    headersDropped: network.platform === 'web' && Object.keys(headers).length > 0,
+    startAtSec: target.startAtSec ?? resumePosition(progress) ?? 0,
+    knownDurationSec: progress?.durationSec ?? null,
+    languages: preferences,
+    network,
+    askPanel: isPanel
+      ? signal =>
+          fetchAccount(
+            connection,
+            source.options,
+            { ...networkFor(source.id), clock: playerClock },
+            signal,
+          )
+      : null,
+    saveProgress: (positionSec, durationSec) => {
+      void attempt(library.progress.save(ref, title, positionSec, durationSec));
+    },
+    rememberLanguages: changes => {
+      void attempt(library.preferences.change(changes));
+    },
+    rememberFormat: format => {
+      if (format !== formats[kind]) {
+        formats[kind] = format;
+        // Losing it costs only one more fallback.
+        library.facts.set(FORMAT_FACT, JSON.stringify(formats), source.id).catch(() => null);
+      }
+    },
+  };
+};
+
+/** The stream as the provider lists it, for another player. */
+export const loadHandedStream = async (ref: PlayRef): Promise<HandedStream | null> => {
+  const found = await lookUp(ref);
+  if (!found?.connection) {
+    return null;
+  }
+  const { source, item, locator, connection } = found;
+  return {
+    url: streamAddress(connection, locator),
+    title: item.name,
+    headers: streamHeaders(connection, locator, source.options),
+  };
+};

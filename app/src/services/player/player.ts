@@ -1,0 +1,45 @@
+import type { PlayRef } from '@iptv-player/library';
+import { IDLE_PLAYBACK, Player, type PlaybackState } from '@iptv-player/playback';
+
+import { observable } from '@utils/observable';
+import { engine, playerClock } from './engine';
+import { loadPlayable, type PlayTarget } from './loadPlayable';
+
+export interface NowPlaying extends PlaybackState {
+  /** Null while idle. */
+  ref: PlayRef | null;
+}
+
+export const nowPlaying = observable<NowPlaying>({ ...IDLE_PLAYBACK, ref: null });
+export const playbackPosition = observable(0);
+
+let current: { id: string; ref: PlayRef } | null = null;
+
+const publish = (state: PlaybackState): void =>
+  nowPlaying.set({ ...state, ref: current?.ref ?? null });
+
+/** The one player of the app. */
+export const player = new Player(engine, playerClock, {
+  state: publish,
+  position: playbackPosition.set,
+});
+
+export const startPlayback = ({ ref, startAtSec }: PlayTarget): void => {
+  const { sourceId, key, episodeKey } = ref;
+  const id = JSON.stringify([sourceId, key, episodeKey]);
+  if (id !== current?.id) {
+    current = { id, ref: { sourceId, key, episodeKey } };
+  }
+  const target = { ref: current.ref, startAtSec };
+  player.play({ id, startAtSec, load: () => loadPlayable(target) });
+  // A zap made while the last one is still opening changes nothing but the channel.
+  if (nowPlaying.get().ref !== current.ref) {
+    publish(player.state);
+  }
+};
+
+/** Saves progress and stops. It resolves once the provider's connection has been released. */
+export const stopPlayback = (): Promise<void> => {
+  current = null;
+  return player.stop();
+};
