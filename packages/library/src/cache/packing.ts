@@ -39,10 +39,18 @@ type ItemBody = [
   stream: PackedStream | null,
 ];
 
-export type PackedItem = [key: string, kind: number, categories: string[], body: ItemBody];
+/** The columns of an items table, in order. */
+export type PackedItem = [
+  id: number,
+  key: string,
+  kind: number,
+  categories: string[],
+  body: ItemBody,
+];
 
-export function packItem(row: ItemRow, categories: string[]): PackedItem {
+export function packItem(id: number, row: ItemRow, categories: string[]): PackedItem {
   return [
+    id,
     row.key,
     KIND_NUMBERS[row.kind],
     categories,
@@ -141,13 +149,3 @@ export function unpackEpisode(packed: PackedEpisode): EpisodeRow {
     stream: unpackStream(stream),
   };
 }
-
-export const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** Times count from the start of the row's day. A length of zero means that the stop is missing. */
-export type PackedProgramme = [
-  startMs: number,
-  lengthMs: number,
-  title: string,
-  description: string | null,
-];

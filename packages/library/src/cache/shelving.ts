@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../model/database';
+import { insertRows } from '../sql/insertRows';
 import type { Work } from '../sql/queuedDatabase';
 import { orUncategorised } from './packing';
 
@@ -24,17 +24,9 @@ export const openShelf = (id: number): OpenShelf => ({ id, size: 0, run: [] });
 
 export type Step = <Result>(work: Work<Result>) => Promise<Result>;
 type Placement = [item: number, kind: number, categories: string[]];
-type Run = [shelf: number, position: number, items: number[]];
+type Run = [shelf: number, position: number, first: number | undefined, items: number[]];
 
 export type Put = (shelf: OpenShelf, item: number) => void;
-
-function saveRuns(sql: SqlDatabase, generation: number, runs: Run[]): Promise<number> {
-  return sql.run(
-    `INSERT INTO runs_${generation}
-     SELECT value ->> 0, value ->> 1, value ->> '$[2][0]', value -> 2 FROM json_each(?)`,
-    [JSON.stringify(runs)],
-  );
-}
 
 /** Walks a generation's items in order, and stores the shelves that `place` puts them on. */
 export async function shelve(
@@ -45,11 +37,11 @@ export async function shelve(
   const used: OpenShelf[] = [];
   let runs: Run[] = [];
   const closeRun = (shelf: OpenShelf): void => {
-    runs.push([shelf.id, shelf.size - shelf.run.length, shelf.run]);
+    runs.push([shelf.id, shelf.size - shelf.run.length, shelf.run[0], shelf.run]);
     shelf.run = [];
   };
   const flush = async (): Promise<void> => {
-    await step(sql => saveRuns(sql, generation, runs));
+    await step(sql => insertRows(sql, `runs_${generation}`, runs));
     runs = [];
   };
   const put: Put = (shelf, item) => {

@@ -1,53 +1,22 @@
-import type { GuideCandidate, GuideWriter, ProgrammeRow } from '@iptv-player/sources';
-import { DAY_MS, KIND_NUMBERS, type PackedProgramme } from '../cache/packing';
+import type { GuideWriter } from '@iptv-player/sources';
+import { gatherDays, packDay, type GuideDay } from '../cache/guideDays';
+import { KIND_NUMBERS } from '../cache/packing';
 import { guideIndex } from '../cache/schema';
+import { insertLongRows } from '../sql/insertRows';
 import { inBatches, unlessClosed, type Stage } from './stage';
 
 const CANDIDATE_PAGE = 2000;
+const DAYS_IN_A_STEP = 200;
+/** A guide sorted by time brings a channel's programmes one by one, so they wait for company. */
+const PROGRAMMES_WORTH_A_ROW = 6;
+const MOST_WAITING_PROGRAMMES = 24_000;
 
-/** The three times are starts, counted from the start of the day; -1 is none. */
-interface Day {
-  channel: string;
-  day: number;
-  first: number;
-  penultimate: number;
-  last: number;
-  programmes: PackedProgramme[];
-}
-
-/** A channel's day gets a row in each batch that mentions it; reading joins and tidies them. */
-function packDays(programmes: ProgrammeRow[]): string {
-  const days = new Map<string, Day>();
-  let current: Day | undefined;
-  programmes.forEach(({ channelId: channel, start, stop, title, description }) => {
-    const day = Math.floor(start / DAY_MS);
-    const offset = start - day * DAY_MS;
-    if (current?.day !== day || current.channel !== channel) {
-      const name = `${day} ${channel}`;
-      current = days.get(name);
-      if (!current) {
-        current = { channel, day, first: offset, penultimate: -1, last: -1, programmes: [] };
-        days.set(name, current);
-      }
-    }
-    if (offset > current.last) {
-      current.penultimate = current.last;
-      current.last = offset;
-    } else if (offset < current.first) {
-      current.first = offset;
-    }
-    current.programmes.push([offset, stop === null ? 0 : stop - start, title, description]);
-  });
-  return JSON.stringify(
-    Array.from(days.values(), each => [
-      each.channel,
-      each.day,
-      each.first,
-      each.penultimate,
-      each.programmes,
-    ]),
-  );
-}
+type CandidateFields = [
+  key: string,
+  name: string,
+  guideId: string | null,
+  guideName: string | null,
+];
 
 /** `channelList` is the generation that holds the channels which the guide is for. */
 export function createGuideWriter(
@@ -55,8 +24,22 @@ export function createGuideWriter(
   channelList: () => number | undefined,
 ): GuideWriter {
   const { generation, step } = stage;
-  let programmeCount = 0;
+  const waiting = new Map<string, GuideDay>();
+  let waitingProgrammes = 0;
+  let hasProgrammes = false;
   let linkCount = 0;
+
+  /** A channel's day can end up in several rows; reading joins and tidies them. */
+  function writeWaiting(): Promise<void> {
+    const days = Array.from(waiting.values());
+    waiting.clear();
+    waitingProgrammes = 0;
+    return inBatches(
+      days,
+      some => step(sql => insertLongRows(sql, `days_${generation}`, some.map(packDay))),
+      DAYS_IN_A_STEP,
+    );
+  }
 
   const candidatesAfter = (after: number): Promise<{ page: string; last: number | null }[]> =>
     step(async sql => {
@@ -64,9 +47,9 @@ export function createGuideWriter(
       return list === undefined
         ? []
         : sql.all(
-            `SELECT max(id) AS last, json_group_array(json_object(
-               'key', key, 'name', body -> 0, 'guideId', body -> 1, 'guideName', body -> 2
-             )) AS page
+            `SELECT max(id) AS last, group_concat(
+               '[' || json_quote(key) || ',' || substr(json_extract(body, '$[0]', '$[1]', '$[2]'), 2)
+             ) AS page
              FROM (SELECT id, key, body FROM items_${list}
                    WHERE id > ? AND kind IN (${KIND_NUMBERS.live}, ${KIND_NUMBERS.radio})
                    ORDER BY id LIMIT ${CANDIDATE_PAGE})`,
@@ -79,23 +62,28 @@ export function createGuideWriter(
       unlessClosed(async () => {
         let [row] = await candidatesAfter(-1);
         while (row && row.last !== null) {
-          visit(JSON.parse(row.page) as GuideCandidate[]);
+          const page: CandidateFields[] = JSON.parse(`[${row.page}]`);
+          visit(
+            page.map(each => ({
+              key: each[0],
+              name: each[1],
+              guideId: each[2],
+              guideName: each[3],
+            })),
+          );
           [row] = await candidatesAfter(row.last);
         }
       }),
 
     add: programmes =>
-      inBatches(programmes, batch => {
-        const days = packDays(batch);
-        programmeCount += batch.length;
-        return step(sql =>
-          sql.run(
-            `INSERT INTO days_${generation}
-             SELECT value ->> 0, value ->> 1, value ->> 2, nullif(value ->> 3, -1), value -> 4
-             FROM json_each(?)`,
-            [days],
-          ),
-        );
+      inBatches(programmes, async batch => {
+        gatherDays(waiting, batch);
+        hasProgrammes = true;
+        waitingProgrammes += batch.length;
+        const enough = Math.min(waiting.size * PROGRAMMES_WORTH_A_ROW, MOST_WAITING_PROGRAMMES);
+        if (waitingProgrammes >= enough) {
+          await writeWaiting();
+        }
       }),
 
     link: matches =>
@@ -116,9 +104,10 @@ export function createGuideWriter(
 
     commit: () =>
       unlessClosed(async () => {
-        if (programmeCount === 0 || linkCount === 0) {
+        if (!hasProgrammes || linkCount === 0) {
           return stage.discard();
         }
+        await writeWaiting();
         await step(sql => sql.exec(guideIndex(generation)));
         await stage.complete(['guide']);
       }),

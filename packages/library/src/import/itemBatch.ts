@@ -2,13 +2,13 @@ import type { ItemRow } from '@iptv-player/sources';
 import { packEpisode, packItem, type PackedEpisode, type PackedItem } from '../cache/packing';
 import type { SqlDatabase } from '../model/database';
 import { foldText } from '../rules/foldText';
-import { inTransaction } from '../sql/queuedDatabase';
+import { insertRows } from '../sql/insertRows';
 
 export interface ItemBatch {
-  size: number;
-  items: string;
-  names: string;
-  episodes: string;
+  firstId: number;
+  items: PackedItem[];
+  names: string[];
+  shows: Map<string, Show>;
 }
 
 interface Show {
@@ -24,7 +24,11 @@ export function addMissing(ids: string[], more: string[]): void {
  * A show gets one item and one row of episodes in each batch that mentions it. Its items collapse
  * later, as any identical rows do.
  */
-export function packBatch(rows: ItemRow[], isCategory: (id: string) => boolean): ItemBatch {
+export function packBatch(
+  rows: ItemRow[],
+  firstId: number,
+  isCategory: (id: string) => boolean,
+): ItemBatch {
   const items: PackedItem[] = [];
   const names: string[] = [];
   const shows = new Map<string, Show>();
@@ -36,7 +40,7 @@ export function packBatch(rows: ItemRow[], isCategory: (id: string) => boolean):
         : Array.from(new Set(ids)).filter(isCategory);
     const { episode, stream } = row;
     if (!episode || !stream) {
-      items.push(packItem(row, categories));
+      items.push(packItem(firstId + items.length, row, categories));
       names.push(row.name);
       return;
     }
@@ -45,41 +49,29 @@ export function packBatch(rows: ItemRow[], isCategory: (id: string) => boolean):
       show = { categories: [], episodes: [] };
       shows.set(episode.showKey, show);
       const asShow = { ...row, key: episode.showKey, name: episode.showName, stream: null };
-      items.push(packItem(asShow, show.categories));
+      items.push(packItem(firstId + items.length, asShow, show.categories));
       names.push(episode.showName);
     }
     addMissing(show.categories, categories);
     show.episodes.push(packEpisode(row, episode.season, episode.number, stream));
   });
-  return {
-    size: items.length,
-    items: JSON.stringify(items),
-    names: foldText(JSON.stringify(names)),
-    episodes: JSON.stringify(Array.from(shows, ([key, show]) => [key, show.episodes])),
-  };
+  return { firstId, items, names, shows };
 }
 
-export function insertBatch(
+/** It needs no transaction: a generation that misses any part is never swapped in. */
+export async function insertBatch(
   sql: SqlDatabase,
   generation: number,
-  firstId: number,
-  batch: ItemBatch,
+  { firstId, items, names, shows }: ItemBatch,
 ): Promise<void> {
-  return inTransaction(sql, async () => {
-    await sql.run(
-      `INSERT INTO items_${generation} (id, key, kind, categories, body)
-       SELECT ? + key, value ->> 0, value ->> 1, value -> 2, value -> 3 FROM json_each(?)`,
-      [firstId, batch.items],
-    );
-    await sql.run(
-      `INSERT INTO names_${generation} SELECT length(value), ? + key, value FROM json_each(?)`,
-      [firstId, batch.names],
-    );
-    if (batch.episodes !== '[]') {
-      await sql.run(
-        `INSERT INTO episodes_${generation} SELECT value ->> 0, value -> 1 FROM json_each(?)`,
-        [batch.episodes],
-      );
-    }
-  });
+  await insertRows(sql, `items_${generation} (id, key, kind, categories, body)`, items);
+  await sql.run(
+    `INSERT INTO names_${generation} SELECT length(value), ? + key, value FROM json_each(?)`,
+    [firstId, foldText(JSON.stringify(names))],
+  );
+  await insertRows(
+    sql,
+    `episodes_${generation}`,
+    Array.from(shows, ([key, show]) => [key, show.episodes]),
+  );
 }

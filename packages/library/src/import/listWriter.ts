@@ -16,6 +16,7 @@ import {
   type OpenShelf,
 } from '../cache/shelving';
 import { UNCATEGORISED } from '../model/catalogue';
+import { insertRows } from '../sql/insertRows';
 import { insertBatch, packBatch } from './itemBatch';
 import { settleRepeats } from './settleRepeats';
 import { inBatches, unlessClosed, type Stage } from './stage';
@@ -65,13 +66,7 @@ async function buildShelves(stage: Stage, named: NamedCategories): Promise<KindS
     }),
   ]);
   await inBatches(records, batch =>
-    stage.step(sql =>
-      sql.run(
-        `INSERT INTO shelves_${stage.generation} SELECT value ->> 0, value ->> 1, value ->> 2,
-         value ->> 3, value ->> 4, value ->> 5 FROM json_each(?)`,
-        [JSON.stringify(batch)],
-      ),
-    ),
+    stage.step(sql => insertRows(sql, `shelves_${stage.generation}`, batch)),
   );
   return kinds;
 }
@@ -94,10 +89,9 @@ export function createListWriter(
   return {
     add: rows =>
       inBatches(rows, someRows => {
-        const batch = packBatch(someRows, isCategory);
-        const firstId = nextId;
-        nextId += batch.size;
-        return stage.step(sql => insertBatch(sql, stage.generation, firstId, batch));
+        const batch = packBatch(someRows, nextId, isCategory);
+        nextId += batch.items.length;
+        return stage.step(sql => insertBatch(sql, stage.generation, batch));
       }),
 
     async commit() {

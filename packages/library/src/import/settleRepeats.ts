@@ -2,6 +2,7 @@ import { findItems } from '../cache/findItems';
 import { ITEM_COLUMNS, unpackItem, type ItemRecord, type StoredItem } from '../cache/packing';
 import type { SqlValue } from '../model/database';
 import { fingerprint, splitTwins, type Fingerprint, type Twin } from '../rules/twins';
+import { insertRows } from '../sql/insertRows';
 import { inTransaction } from '../sql/queuedDatabase';
 import { addMissing } from './itemBatch';
 import type { Stage } from './stage';
@@ -48,11 +49,7 @@ async function sortRepeats({ step, generation, generations, sourceId }: Stage): 
         const seniority = seniorityOf(print, holders.get(key));
         return [key, print.path, print.host, print.identity, id, record.categories, seniority];
       });
-      await sql.run(
-        `INSERT INTO twins_${generation} SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3,
-         value ->> 4, value ->> 5, value ->> 6 FROM json_each(?)`,
-        [JSON.stringify(twins)],
-      );
+      await insertRows(sql, `twins_${generation}`, twins);
       return records[records.length - 1];
     });
     if (!last) {

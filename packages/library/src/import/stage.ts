@@ -31,10 +31,11 @@ const BATCH_SIZE = 2000;
 export function inBatches<Row>(
   rows: Row[],
   write: (batch: Row[]) => Promise<unknown>,
+  size = BATCH_SIZE,
 ): Promise<void> {
   return unlessClosed(async () => {
-    for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-      await write(rows.slice(start, start + BATCH_SIZE));
+    for (let start = 0; start < rows.length; start += size) {
+      await write(rows.slice(start, start + size));
     }
   });
 }

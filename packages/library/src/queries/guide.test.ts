@@ -47,6 +47,17 @@ test('programmes are sorted, lose their duplicates, get a stop and end at the ne
   expect([...answers]).toMatchObject([[KEY, { now: null, next: { title: 'Past midnight' } }]]);
 });
 
+test('control characters in one programme do not disturb the others', async () => {
+  const library = await startWithGuide([
+    { ...programme('A\x1fB\0C', 0, 1), description: '\x1f' },
+    programme('"Next"', 1, 2),
+  ]);
+  expect(await hoursBetween(library, 0, 2)).toEqual([
+    ['A B C', 0, 1],
+    ['"Next"', 1, 2],
+  ]);
+});
+
 test("an entry's own shift moves its programmes", async () => {
   const channel = row('live', 'One', { guideShiftMinutes: -90 });
   const library = await startWithGuide([programme('Late', 13, 14)], channel);
@@ -90,8 +101,11 @@ test('reading a few days gives what reading the whole guide would', async () => 
   const slots = fc.array(fc.tuple(hour, fc.option(fc.nat(60))), { minLength: 1, maxLength: 25 });
   await fc.assert(
     fc.asyncProperty(slots, hour, fc.integer({ min: 1, max: 30 }), async (list, from, span) => {
-      const programmes = list.map(([start, length], i) =>
-        programme(`${i}`, start, length === null ? null : start + length),
+      // Some come six times over, which makes the writer split a day into several rows.
+      const programmes = list.flatMap(([start, length], i) =>
+        Array(i % 3 ? 1 : 6).fill(
+          programme(`${i}`, start, length === null ? null : start + length),
+        ),
       );
       await importRows(library, [row('live', 'One')], { guide: guideOf(programmes), batch: 4 });
       const whole = tidySchedule(

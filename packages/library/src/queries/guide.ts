@@ -1,6 +1,6 @@
 import { relativesIn } from '../cache/findItems';
 import type { Generations } from '../cache/generations';
-import { DAY_MS, type PackedProgramme } from '../cache/packing';
+import { DAY_MS, unpackDay } from '../cache/guideDays';
 import type { Guide, NowNext, Programme } from '../model/catalogue';
 import { pickNowNext, tidySchedule } from '../rules/schedule';
 import { baseKey } from '../rules/twins';
@@ -60,17 +60,13 @@ export function createGuide(generations: Generations): Guide {
             JSON.stringify(keys.map(key => [key, baseKey(key)])),
           ]);
     });
-    const untidy = keys.map((): Programme[] => []);
+    const untidy = keys.map((): Programme[][] => []);
     for (const { asked, shiftMs, day, body } of records) {
-      (JSON.parse(body) as PackedProgramme[]).forEach(packed => {
-        const start = day * DAY_MS + shiftMs + packed[0];
-        const stop = start + packed[1];
-        untidy[asked]?.push({ start, stop, title: packed[2], description: packed[3] });
-      });
+      untidy[asked]?.push(unpackDay(body, day * DAY_MS + shiftMs));
     }
     const byKey = new Map<string, Programme[]>();
     keys.forEach((key, index) => {
-      const programmes = untidy[index];
+      const programmes = untidy[index]?.flat();
       if (programmes?.length) {
         byKey.set(key, tidySchedule(programmes));
       }
