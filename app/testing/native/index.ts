@@ -22,3 +22,4 @@ jest.mock('react-native-device-info', () => {
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
   default: { clearCookies: () => require('../phone').phone.cookies.clear() },
 }));
+jest.mock('../../../node_modules/expo-video/build/NativeVideoModule', () => require('./video'));
