@@ -78,7 +78,7 @@ async function enterAsGuest(url: string): Promise<void> {
 }
 
 async function proveServe(folder: string, command: string): Promise<void> {
-  const server = spawn(command, ['serve', '--port', '0', '--data', 'data'], {
+  const server = spawn(command, ['serve', '--port', '0', '--data', 'data', '--quiet'], {
     cwd: folder,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -10,7 +10,7 @@ export type StreamFault = (
   /**
    * After that much video the stream ends cleanly, goes silent, or loses its connection.
    * In a film, `afterSec` is a position, and the bytes soon after it are withheld. Chromium
-   * notices a break at its next read, up to 25 s of playing later.
+   * notices a break at its next read, up to 30 s of playing later.
    */
   | { type: 'ends' | 'stalls' | 'breaks'; afterSec: number }
 ) & {
