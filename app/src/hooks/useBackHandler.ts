@@ -1,15 +1,12 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { listenForBack } from '@services/remote/back';
+import { useStableCallback } from './useStableCallback';
 
 /** Takes Back for itself while enabled, ahead of everything enabled earlier. */
 export const useBackHandler = (onBack: () => void, enabled = true): void => {
-  const latest = useRef(onBack);
-  latest.current = onBack;
-  useEffect(() => {
-    if (!enabled) return;
-    return listenForBack(() => {
-      latest.current();
-      return true;
-    });
-  }, [enabled]);
+  const handle = useStableCallback(() => {
+    onBack();
+    return true;
+  });
+  useEffect(() => (enabled ? listenForBack(handle) : undefined), [enabled, handle]);
 };

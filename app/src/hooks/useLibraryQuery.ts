@@ -7,7 +7,10 @@ export interface Query<Data> {
   /** Undefined until the first answer for the current key. */
   data: Data | undefined;
   failed: boolean;
+  /** Reads again, showing nothing meanwhile. */
   retry(): void;
+  /** Reads again, keeping the last answer meanwhile. */
+  reload(): void;
 }
 
 /**
@@ -48,10 +51,11 @@ export const useLibraryQuery = <Data>(
     };
   }, [id, tries]);
 
+  const reload = useCallback(() => setTries(count => count + 1), []);
   const retry = useCallback(() => {
     setAnswer(undefined);
-    setTries(count => count + 1);
-  }, []);
+    reload();
+  }, [reload]);
   const current = answer?.id === id ? answer : undefined;
-  return { data: current?.data, failed: current?.failed ?? false, retry };
+  return { data: current?.data, failed: current?.failed ?? false, retry, reload };
 };

@@ -6,7 +6,7 @@ import { Focusable, type FocusableProps } from '@components/Focus/Focusable';
 import { AppText } from '@components/Typography/AppText';
 import { Icon, type Glyph } from '@components/Typography/Icon';
 import { useToneColor } from '@components/Typography/tone';
-import { defineStyles } from '@themes/metrics';
+import { defineStyles, useMetrics } from '@themes/metrics';
 
 interface RowProps extends Omit<FocusableProps, 'children'> {
   glyph?: Glyph;
@@ -54,6 +54,12 @@ export const Row: FC<RowProps> = ({
       {chevron && <Icon glyph={ChevronGlyph} tone="secondary" scale={0.85} />}
     </Focusable>
   );
+};
+
+/** The height of a single-line row, for lists of fixed heights. */
+export const useRowHeight = (): number => {
+  const { size, line } = useMetrics();
+  return Math.max(size(52, 80), line('body') + size(16, 24));
 };
 
 /** One of several, ticked when chosen. */

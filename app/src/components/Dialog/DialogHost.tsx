@@ -1,16 +1,55 @@
-import type { FC } from 'react';
+import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@components/Controls/Button';
-import { ChoiceRow } from '@components/Controls/Row';
+import { ChoiceRow, useRowHeight } from '@components/Controls/Row';
 import { FocusGroup } from '@components/Focus/FocusGroup';
+import { FixedList } from '@components/Lists/FixedList';
 import { AppText } from '@components/Typography/AppText';
 import { useBackHandler } from '@hooks/useBackHandler';
 import { useObservable } from '@hooks/useObservable';
 import { openDialog, type OpenDialog } from '@services/dialog';
 import { defineStyles } from '@themes/metrics';
 import { palette } from '@themes/palette';
+
+const Choices: FC<{ dialog: OpenDialog }> = ({ dialog: { options, current, answer } }) => {
+  const rowHeight = useRowHeight();
+  const chosen = options.findIndex(({ value }) => value === current);
+  // The chosen row would take focus again each time it is scrolled back into the list.
+  const [arrived, setArrived] = useState(false);
+  return (
+    <FixedList
+      count={options.length}
+      rowHeight={rowHeight}
+      revealIndex={chosen}
+      style={{ height: options.length * rowHeight }}
+      renderRow={index => (
+        <ChoiceRow
+          label={options[index]?.label ?? ''}
+          singleLine
+          chosen={index === chosen}
+          preferred={index === chosen && !arrived}
+          onFocus={() => index === chosen && setArrived(true)}
+          onPress={() => answer(index)}
+        />
+      )}
+    />
+  );
+};
+
+const Actions: FC<{ dialog: OpenDialog }> = ({ dialog: { options, answer } }) => (
+  <ScrollView focusable={false} contentContainerStyle={useStyles().buttons}>
+    {options.map(({ label }, index) => (
+      <Button
+        key={index}
+        label={label}
+        variant={index === 0 ? 'primary' : 'outline'}
+        onPress={() => answer(index)}
+      />
+    ))}
+  </ScrollView>
+);
 
 const Dialog: FC<{ dialog: OpenDialog }> = ({ dialog }) => {
   const styles = useStyles();
@@ -31,26 +70,7 @@ const Dialog: FC<{ dialog: OpenDialog }> = ({ dialog }) => {
             </AppText>
           )}
           <FocusGroup style={[styles.options, isList && styles.list]}>
-            <ScrollView focusable={false} contentContainerStyle={!isList && styles.buttons}>
-              {options.map(({ label, value }, index) =>
-                isList ? (
-                  <ChoiceRow
-                    key={index}
-                    label={label}
-                    chosen={value === current}
-                    preferred={value === current}
-                    onPress={() => answer(index)}
-                  />
-                ) : (
-                  <Button
-                    key={index}
-                    label={label}
-                    variant={index === 0 ? 'primary' : 'outline'}
-                    onPress={() => answer(index)}
-                  />
-                ),
-              )}
-            </ScrollView>
+{isList ? <Choices dialog={dialog} /> : <Actions dialog={dialog} />}
           </FocusGroup>
           <Button
             label={dialog.dismissLabel ?? t('common.cancel')}

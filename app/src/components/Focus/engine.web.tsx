@@ -22,12 +22,21 @@ import type { EngineGroupProps, EngineTarget, EngineTargetOptions } from './type
 /** A tap focuses a browser's button too, so the phone layout keeps the browser's own ring. */
 export const SHOWS_FOCUS: boolean = isTv;
 
+type Edge = Record<'a' | 'b', { x: number; y: number }>;
+
+// Only a sideways gap counts, so that in a grid of uneven cells the D-pad never skips a row.
+const sidewaysDistance = (from: Edge, to: Edge, vertical: boolean): number => {
+  const axis = vertical ? 'x' : 'y';
+  const gap = Math.max(0, to.a[axis] - from.b[axis], from.a[axis] - to.b[axis]);
+  return gap + Math.abs(to.a[axis] - from.a[axis]) / 100;
+};
+
 if (isTv) {
   init({
     layoutAdapter: GetBoundingClientRectAdapter,
     shouldFocusDOMNode: true,
     domNodeFocusOptions: { preventScroll: true },
-    distanceCalculationMethod: 'edges',
+    customDistanceCalculationFunction: sidewaysDistance,
   });
 }
 

@@ -8,7 +8,7 @@ import {
 import { currentLanguage } from '@services/i18n';
 import { getLibrary } from '@services/library';
 import { networkFor } from '@services/network/sourceNetwork';
-import { track } from '@services/telemetry';
+import { reportCrash, track } from '@services/telemetry';
 import { observable, type Observable } from '@utils/observable';
 
 export interface CheckRequest {
@@ -60,6 +60,7 @@ export const startCheck = (request: CheckRequest): CheckRun => {
       network: networkFor(sourceId),
       signal: cancelling.signal,
       onProgress: progress.set,
+      onFault: reportCrash,
     });
     track({ name: 'source_checked', type: report.type, verdict: report.verdict });
     return report;

@@ -51,7 +51,7 @@ export function* startUp(): SagaIterator {
 function* erase(): SagaIterator {
   const erased: boolean = yield call(() => attempt(stopChecks().then(eraseDevice)));
   if (erased) yield put(returnedToWelcome());
-  yield put(eraseEnded({ erased }));
+  yield put(eraseEnded());
 }
 
 const rememberEntry = (value: string | null) => (): Promise<boolean> =>

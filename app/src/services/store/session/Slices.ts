@@ -1,13 +1,14 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type StartFailure = 'storage' | 'busy' | 'insecure';
 
 interface SessionState {
   phase: 'starting' | 'welcome' | 'ready';
   failure: StartFailure | null;
+  erasing: boolean;
 }
 
-const initialState: SessionState = { phase: 'starting', failure: null };
+const initialState: SessionState = { phase: 'starting', failure: null, erasing: false };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -24,11 +25,14 @@ export const sessionSlice = createSlice({
     returnedToWelcome: state => {
       state.phase = 'welcome';
     },
+    /** Stops what is running, erases everything on this device and returns to Welcome. */
+    eraseRequested: state => {
+      state.erasing = true;
+    },
+    eraseEnded: state => {
+      state.erasing = false;
+    },
   },
 });
 
-export const { startRetried, startFailed, entered, returnedToWelcome } = sessionSlice.actions;
-
-/** Stops what is running, erases everything on this device and returns to Welcome. */
-export const eraseRequested = createAction('session/eraseRequested');
-export const eraseEnded = createAction<{ erased: boolean }>('session/eraseEnded');
+export const { startRetried, startFailed, entered, returnedToWelcome, eraseRequested, eraseEnded } = sessionSlice.actions;

@@ -27,12 +27,18 @@ function* showProgress(sourceId: string, { progress }: CheckRun): SagaIterator {
   }
 }
 
+/** A playlist with entries but no header works, once the user has saved it anyway. */
+const asAccepted = (report: CheckReport): CheckReport =>
+  report.verdict === 'malformed_playlist' && Object.values(report.counts).some(Boolean)
+    ? { ...report, verdict: 'ok' }
+    : report;
+
 /** Sees a saved source's check through to its end. */
 function* followCheck(sourceId: string, run: CheckRun): SagaIterator {
   const showing: Task = yield fork(showProgress, sourceId, run);
   try {
     const report: CheckReport | null = yield call(() => run.finished);
-    if (report) yield call(() => getLibrary().sources.recordCheck(sourceId, report));
+    if (report) yield call(() => getLibrary().sources.recordCheck(sourceId, asAccepted(report)));
   } catch (error) {
     reportCrash(error);
     notify(t('sources.form.checkFailed'));

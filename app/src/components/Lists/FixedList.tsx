@@ -1,0 +1,54 @@
+import { useEffect, useRef, useState, type FC, type ReactElement } from 'react';
+import { View, VirtualizedList, type StyleProp, type ViewStyle } from 'react-native';
+import { isTv } from '@services/device';
+
+interface Props {
+  count: number;
+  rowHeight: number;
+  renderRow(index: number): ReactElement | null;
+  /** Scrolls this row into view whenever it changes. */
+  revealIndex?: number | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A list of any length. Equal heights let it jump anywhere without measuring. */
+export const FixedList: FC<Props> = ({ count, rowHeight, renderRow, revealIndex, style }) => {
+  const list = useRef<VirtualizedList<number>>(null);
+  const offset = useRef(0);
+  const [viewport, setViewport] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const reachable = viewport > 0 && contentHeight > (revealIndex ?? Infinity) * rowHeight;
+
+  useEffect(() => {
+    if (!reachable) return;
+    const top = (revealIndex ?? 0) * rowHeight;
+    if (top >= offset.current && top + rowHeight <= offset.current + viewport) return;
+    list.current?.scrollToOffset({ offset: Math.max(0, top - rowHeight), animated: false });
+  }, [reachable, revealIndex, rowHeight, viewport]);
+
+  const row = { height: rowHeight };
+  return (
+    <VirtualizedList<number>
+      ref={list}
+      data={count}
+      getItemCount={() => count}
+      getItem={(_, index) => index}
+      keyExtractor={String}
+      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+      renderItem={({ item }) => <View style={row}>{renderRow(item)}</View>}
+      initialNumToRender={Math.min(14, Math.ceil(900 / rowHeight))}
+      windowSize={5}
+      focusable={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={isTv ? "none" : "on-drag"}
+      showsVerticalScrollIndicator={!isTv}
+      // A hidden screen measures zero, which must not count as a change.
+      onLayout={({ nativeEvent }) => setViewport(last => nativeEvent.layout.height || last)}
+      onContentSizeChange={(_, height) => setContentHeight(last => height || last)}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.y;
+      }}
+      style={style}
+    />
+  );
+};

@@ -1,0 +1,27 @@
+import type { ItemKind } from '@iptv-player/sources';
+import { useNavigation } from '@react-navigation/native';
+import EmptyGlyph from 'lucide-static/icons/inbox.svg';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@components/Controls/Button';
+import { LoadingView, MessageView } from '@components/Status/StateViews';
+import { useAppSelector } from '@hooks/redux';
+import { selectSourceStatus } from '@services/store/sources/Selectors';
+
+export const EmptyShelfView: FC<{ sourceId: string; kind: ItemKind | 'home' }> = ({
+  sourceId,
+  kind,
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useAppSelector(state => selectSourceStatus(state, sourceId));
+  if (status === 'checking') return <LoadingView message={t('browse.importing')} />;
+  return (
+    <MessageView glyph={EmptyGlyph} title={t(`browse.empty.${kind}`)} message={t('browse.empty.next')}>
+      <Button
+        label={t('settings.section.hidden')}
+        onPress={() => navigation.navigate('SettingsSection', { section: 'hidden' })}
+      />
+    </MessageView>
+  );
+};

@@ -1,0 +1,24 @@
+import { isStale, type Item, type ItemRef } from '@iptv-player/library';
+import { fetchDetails, type Verdict } from '@iptv-player/sources';
+import { getLibrary } from '@services/library';
+import { networkFor } from '@services/network/sourceNetwork';
+import { connections } from '@services/storage/connections';
+
+/** Asks a panel for a film's or show's details, unless fresh ones are saved or there is no panel. */
+export const ensureDetails = async (
+  item: ItemRef & Pick<Item, 'kind'>,
+  signal: AbortSignal,
+): Promise<Verdict> => {
+  const { catalogue, sources } = getLibrary();
+  const saved = await catalogue.details(item);
+  if (saved && !isStale(saved.savedAt, Date.now())) return 'ok';
+  const source = (await sources.all()).find(({ id }) => id === item.sourceId);
+  if (!source || (await catalogue.stream(item, null))?.type === 'playlist') return 'ok';
+  // A show with episodes but no details is a playlist's.
+  if (!saved && (await catalogue.episodes(item)).length > 0) return 'ok';
+  const connection = await connections.load(source.id);
+  if (!connection) return 'wrong_credentials';
+  const answer = await fetchDetails(connection, source.options, item, networkFor(source.id), signal);
+  if (answer.details) await catalogue.saveDetails(item, answer.details);
+  return answer.verdict;
+};
