@@ -59,6 +59,7 @@ export const browse = defineMessages(
       episode: 'S{{season}} E{{number}}',
       watched: 'Watched',
       failed: 'The details could not be loaded',
+      failedNext: 'Try again in a moment.',
       noEpisodes: 'The provider lists no episodes yet',
     },
     search: {
@@ -130,6 +131,7 @@ export const browse = defineMessages(
       episode: 'S{{season}} B{{number}}',
       watched: 'İzlendi',
       failed: 'Ayrıntılar yüklenemedi',
+      failedNext: 'Birazdan yeniden deneyin.',
       noEpisodes: 'Sağlayıcı henüz bölüm eklememiş',
     },
     search: {

@@ -22,7 +22,6 @@ export const settings = defineMessages(
       none: 'No categories here',
       noneNext: 'Try another kind or another filter.',
       hidden: 'Hidden',
-      shown: 'Shown',
     },
   },
   {
@@ -46,7 +45,6 @@ export const settings = defineMessages(
       none: 'Burada kategori yok',
       noneNext: 'Başka bir tür ya da süzgeç deneyin.',
       hidden: 'Gizli',
-      shown: 'Görünür',
     },
   },
 );

@@ -1,6 +1,7 @@
 export const palette = Object.freeze({
   ground: '#000000',
   panel: '#141414',
+  current: '#232324',
   hairline: '#2A2A2B',
   field: '#424243',
   text: '#F1F1F1',

@@ -1,0 +1,30 @@
+import { resumePosition, type Episode, type ItemRef, type Progress } from '@iptv-player/library';
+import { useLibraryQuery } from './useLibraryQuery';
+
+export interface ShowState {
+  episodes: Episode[];
+  /** Newest first. */
+  history: Progress[];
+  /** What Play starts. Undefined while there are no episodes. */
+  upNext: { episode: Episode; resumeAt: number | null } | undefined;
+}
+
+export const useShow = ({ sourceId, key }: ItemRef): ShowState => {
+  const show = { sourceId, key };
+  const episodes =
+    useLibraryQuery(show, ['catalogue', 'details'], ({ catalogue }) => catalogue.episodes(show))
+      .data ?? [];
+  const { history = [], nextKey } =
+    useLibraryQuery(show, ['progress', 'details'], async ({ progress }) => ({
+      history: await progress.ofShow(show),
+      nextKey: (await progress.continueWatching(sourceId)).find(entry => entry.key === key)
+        ?.episodeKey,
+    })).data ?? {};
+
+  const episode =
+    episodes.find(each => each.key === (nextKey ?? history[0]?.episodeKey)) ??
+    episodes.find(({ season }) => season > 0) ??
+    episodes[0];
+  const resumeAt = resumePosition(history.find(({ episodeKey }) => episodeKey === episode?.key));
+  return { episodes, history, upNext: episode && { episode, resumeAt } };
+};
