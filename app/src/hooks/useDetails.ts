@@ -14,7 +14,11 @@ export interface DetailsState {
 }
 
 /** A film's or show's details, loaded from its panel on demand. */
-export const useDetails = ({ sourceId, key, kind }: Pick<Item, 'sourceId' | 'key' | 'kind'>): DetailsState => {
+export const useDetails = ({
+  sourceId,
+  key,
+  kind,
+}: Pick<Item, 'sourceId' | 'key' | 'kind'>): DetailsState => {
   const [verdict, setVerdict] = useState<Verdict | null>(null);
   const [tries, setTries] = useState(0);
   const { data } = useLibraryQuery([sourceId, key], ['details'], ({ catalogue }) =>

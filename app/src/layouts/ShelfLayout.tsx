@@ -61,12 +61,12 @@ export const ShelfLayout: FC<Props> = ({ title, choice, actions, onBack, childre
   );
   return (
     <Screen inMenu={!onBack} title={title} onBack={onBack} actions={controls}>
-          <View style={wide ? styles.panes : styles.content}>
-            <View style={wide && styles.side}>
-              {wide ? <CategoryColumn {...picker} /> : <CategoryRail {...picker} />}
-            </View>
-            <View style={styles.content}>{children}</View>
-          </View>
+      <View style={wide ? styles.panes : styles.content}>
+        <View style={wide && styles.side}>
+          {wide ? <CategoryColumn {...picker} /> : <CategoryRail {...picker} />}
+        </View>
+        <View style={styles.content}>{children}</View>
+      </View>
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import type { Item } from '@iptv-player/library';
+import type { Item, Programme } from '@iptv-player/library';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,14 +11,17 @@ import { defineStyles } from '@themes/metrics';
 
 interface Props {
   item: Item;
+  /** In place of the one on air. */
+  programme?: Programme | null;
   plotLines: number;
 }
 
 /** An item in words, from what the device already has: moving focus must not call the provider. */
-export const ItemSummary: FC<Props> = ({ item, plotLines }) => {
+export const ItemSummary: FC<Props> = ({ item, programme, plotLines }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const now = useNowNext(isChannel(item) ? item : null)?.now;
+  const onAir = useNowNext(isChannel(item) ? item : null)?.now;
+  const now = programme ?? onAir;
   const details = useLibraryQuery([item.sourceId, item.key], ['details'], ({ catalogue }) =>
     catalogue.details(item),
   ).data;

@@ -22,7 +22,9 @@ export const PosterCard: FC<Props> = ({ item, width, onFocus }) => {
       width={width}
       ratio={POSTER_RATIO}
       picture={
-        item && <Picture uri={item.image} sourceId={item.sourceId} name={item.name} style={styles.fill} />
+        item && (
+          <Picture uri={item.image} sourceId={item.sourceId} name={item.name} style={styles.fill} />
+        )
       }
       onFocus={() => item && onFocus?.(item)}
       onPress={() => item && open(item)}

@@ -45,6 +45,11 @@ export const CategoryRail: FC<CategoryProps> = ({ options, selected, onSelect })
 };
 
 const useStyles = defineStyles(({ gutter }) => ({
-  bar: { flexDirection: 'row', borderBottomWidth: 1, borderColor: palette.hairline, paddingRight: 4 },
+  bar: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+    paddingRight: 4,
+  },
   rail: { paddingLeft: gutter - 10 },
 }));

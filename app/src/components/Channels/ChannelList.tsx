@@ -16,7 +16,11 @@ export const ChannelList: FC<Props> = ({ shelf, playingKey, onSelect }) => {
   const select = useStableCallback(onSelect);
   const renderItem = useCallback<RenderItem>(
     channel => (
-      <ChannelRow channel={channel} playing={!!channel && channel.key === playingKey} onSelect={select} />
+      <ChannelRow
+        channel={channel}
+        playing={!!channel && channel.key === playingKey}
+        onSelect={select}
+      />
     ),
     [playingKey, select],
   );

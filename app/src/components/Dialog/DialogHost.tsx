@@ -70,7 +70,7 @@ const Dialog: FC<{ dialog: OpenDialog }> = ({ dialog }) => {
             </AppText>
           )}
           <FocusGroup style={[styles.options, isList && styles.list]}>
-{isList ? <Choices dialog={dialog} /> : <Actions dialog={dialog} />}
+            {isList ? <Choices dialog={dialog} /> : <Actions dialog={dialog} />}
           </FocusGroup>
           <Button
             label={dialog.dismissLabel ?? t('common.cancel')}

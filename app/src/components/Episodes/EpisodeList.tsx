@@ -41,7 +41,9 @@ export const EpisodeList: FC<Props> = ({ show, playingKey, onSelect, header }) =
         {seasons.map(each => (
           <Tab
             key={each}
-            label={each === 0 ? t('browse.detail.specials') : t('browse.detail.season', { season: each })}
+            label={
+              each === 0 ? t('browse.detail.specials') : t('browse.detail.season', { season: each })
+            }
             selected={each === season}
             entrance={each === season}
             onPress={() => setChosenSeason(each)}

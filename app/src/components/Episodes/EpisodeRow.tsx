@@ -67,7 +67,11 @@ export const EpisodeRow: FC<Props> = ({ sourceId, episode, progress, playing, on
           </AppText>
         )}
       </View>
-      {playing ? <Icon glyph={PlayingGlyph} /> : progress?.finished && <Icon glyph={WatchedGlyph} />}
+      {playing ? (
+        <Icon glyph={PlayingGlyph} />
+      ) : (
+        progress?.finished && <Icon glyph={WatchedGlyph} />
+      )}
     </Focusable>
   );
 };

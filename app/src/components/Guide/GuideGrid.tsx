@@ -67,7 +67,12 @@ export const GuideGrid: FC<Props> = ({ shelf, window, playingKey, focusKey, onPr
           {formatDay(from)}
         </AppText>
         {slots.map(time => (
-          <AppText key={time} variant="caption" tone="secondary" numberOfLines={1} style={styles.slot}>
+          <AppText
+            key={time}
+            variant="caption"
+            tone="secondary"
+            numberOfLines={1}
+            style={styles.slot}>
             {formatTime(time)}
           </AppText>
         ))}
@@ -103,6 +108,13 @@ const useStyles = defineStyles(metrics => {
       right: 0,
       pointerEvents: 'none',
     },
-    nowLine: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: palette.live, opacity: 0.8 },
+    nowLine: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      width: 2,
+      backgroundColor: palette.live,
+      opacity: 0.8,
+    },
   };
 });

@@ -29,11 +29,23 @@ const useSchedule = (channel: Item | undefined): Programme[] | undefined =>
   useLibraryQuery([channel?.sourceId, channel?.key], ['guide'], async ({ guide }) => {
     if (!channel) return undefined;
     const from = slotAt(Date.now());
-    const schedules = await guide.between(channel.sourceId, [channel.key], from, from + GUIDE_SPAN_MS);
+    const schedules = await guide.between(
+      channel.sourceId,
+      [channel.key],
+      from,
+      from + GUIDE_SPAN_MS,
+    );
     return schedules.get(channel.key) ?? [];
   }).data;
 
-export const GuideRow: FC<Props> = ({ channel, playing, preferred, onPress, onFocus, ...range }) => {
+export const GuideRow: FC<Props> = ({
+  channel,
+  playing,
+  preferred,
+  onPress,
+  onFocus,
+  ...range
+}) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const now = useNow();
@@ -70,7 +82,10 @@ export const GuideRow: FC<Props> = ({ channel, playing, preferred, onPress, onFo
       </Focusable>
       <View style={styles.programmes}>
         {programmes?.length === 0 && (
-          <Focusable label={t('browse.guide.none')} {...handlers(null)} style={[styles.cell, styles.whole]}>
+          <Focusable
+            label={t('browse.guide.none')}
+            {...handlers(null)}
+            style={[styles.cell, styles.whole]}>
             <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.words}>
               {t('browse.guide.none')}
             </AppText>
@@ -132,6 +147,13 @@ const useStyles = defineStyles(metrics => {
     whole: { left: 0, right: 0 },
     current: { backgroundColor: palette.current },
     words: { paddingHorizontal: size(8, 16) },
-    gap: { position: 'absolute', top: 0, bottom: 0, right: 0, width: gap, backgroundColor: palette.ground },
+    gap: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      right: 0,
+      width: gap,
+      backgroundColor: palette.ground,
+    },
   };
 });

@@ -40,7 +40,7 @@ export const FixedList: FC<Props> = ({ count, rowHeight, renderRow, revealIndex,
       windowSize={5}
       focusable={false}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={isTv ? "none" : "on-drag"}
+      keyboardDismissMode={isTv ? 'none' : 'on-drag'}
       showsVerticalScrollIndicator={!isTv}
       // A hidden screen measures zero, which must not count as a change.
       onLayout={({ nativeEvent }) => setViewport(last => nativeEvent.layout.height || last)}

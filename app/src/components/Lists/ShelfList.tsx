@@ -50,9 +50,11 @@ export const ShelfList: FC<Props> = ({
   revealKey,
   rowStyle,
 }) => {
-  const { data: pager, failed, retry } = useLibraryQuery(shelf, ['catalogue'], ({ catalogue }) =>
-    openShelf(catalogue, shelf),
-  );
+  const {
+    data: pager,
+    failed,
+    retry,
+  } = useLibraryQuery(shelf, ['catalogue'], ({ catalogue }) => openShelf(catalogue, shelf));
   const revealed = useLibraryQuery([shelf, revealKey], [], async ({ catalogue }) =>
     revealKey ? catalogue.indexOf(shelf, revealKey) : null,
   ).data;

@@ -12,7 +12,9 @@ interface Props {
 /** Fills a wide frame with a poster or logo of any shape, whole, over a blur of itself. */
 export const Artwork: FC<Props> = ({ item: { sourceId, name, image }, style }) => (
   <View style={[styles.frame, style]}>
-    {image && <Picture uri={image} sourceId={sourceId} name="" blurRadius={24} style={styles.blur} />}
+    {image && (
+      <Picture uri={image} sourceId={sourceId} name="" blurRadius={24} style={styles.blur} />
+    )}
     <Picture uri={image} sourceId={sourceId} name={name} fit="contain" style={styles.whole} />
   </View>
 );

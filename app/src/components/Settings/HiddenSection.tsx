@@ -34,7 +34,9 @@ const CategoryChecklist: FC<{ categories: Category[] }> = ({ categories }) => {
   const { t } = useTranslation();
   const rowHeight = useRowHeight();
   if (categories.length === 0) {
-    return <MessageView title={t('settings.hidden.none')} message={t('settings.hidden.noneNext')} />;
+    return (
+      <MessageView title={t('settings.hidden.none')} message={t('settings.hidden.noneNext')} />
+    );
   }
   return (
     <FixedList
@@ -64,8 +66,10 @@ export const HiddenSection: FC = () => {
   const sourceId = useAppSelector(selectShownSource)?.id;
   const [kind, setKind] = useState<ItemKind>('live');
   const [filter, setFilter] = useState('');
-  const { data, failed, retry } = useLibraryQuery([sourceId, kind], ['catalogue'], async ({ catalogue }) =>
-    sourceId ? catalogue.categories(sourceId, kind) : [],
+  const { data, failed, retry } = useLibraryQuery(
+    [sourceId, kind],
+    ['catalogue'],
+    async ({ catalogue }) => (sourceId ? catalogue.categories(sourceId, kind) : []),
   );
   if (!sourceId) return <NoSourceView />;
 
@@ -97,8 +101,16 @@ export const HiddenSection: FC = () => {
           onChangeText={setFilter}
         />
         <View style={styles.line}>
-          <Button label={t('settings.hidden.hideAll')} variant="plain" onPress={() => hide(matching ?? [], true)} />
-          <Button label={t('settings.hidden.showAll')} variant="plain" onPress={() => hide(matching ?? [], false)} />
+          <Button
+            label={t('settings.hidden.hideAll')}
+            variant="plain"
+            onPress={() => hide(matching ?? [], true)}
+          />
+          <Button
+            label={t('settings.hidden.showAll')}
+            variant="plain"
+            onPress={() => hide(matching ?? [], false)}
+          />
         </View>
       </View>
       <FocusGroup style={styles.list}>

@@ -11,15 +11,21 @@ import { preferencesChanged } from '@services/store/preferences/Slices';
 
 /** The usual languages, and the chosen one if a stream offered a rarer one. */
 const trackLanguages = (chosen: string | null): DialogOption<string>[] => {
-  const usual = languageChoices(currentLanguage()).map(({ code, name }) => ({ label: name, value: code }));
-  if (!chosen || chosen === SUBTITLES_OFF || usual.some(({ value }) => value === chosen)) return usual;
+  const usual = languageChoices(currentLanguage()).map(({ code, name }) => ({
+    label: name,
+    value: code,
+  }));
+  if (!chosen || chosen === SUBTITLES_OFF || usual.some(({ value }) => value === chosen))
+    return usual;
   return [{ label: languageName(chosen, currentLanguage()), value: chosen }, ...usual];
 };
 
 export const LanguagesSection: FC = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { uiLanguage, audioLanguage, subtitleLanguage } = useAppSelector(state => state.preferences);
+  const { uiLanguage, audioLanguage, subtitleLanguage } = useAppSelector(
+    state => state.preferences,
+  );
   const change = (changes: Partial<Preferences>): void => {
     dispatch(preferencesChanged(changes));
   };

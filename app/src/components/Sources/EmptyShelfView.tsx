@@ -17,7 +17,10 @@ export const EmptyShelfView: FC<{ sourceId: string; kind: ItemKind | 'home' }> =
   const status = useAppSelector(state => selectSourceStatus(state, sourceId));
   if (status === 'checking') return <LoadingView message={t('browse.importing')} />;
   return (
-    <MessageView glyph={EmptyGlyph} title={t(`browse.empty.${kind}`)} message={t('browse.empty.next')}>
+    <MessageView
+      glyph={EmptyGlyph}
+      title={t(`browse.empty.${kind}`)}
+      message={t('browse.empty.next')}>
       <Button
         label={t('settings.section.hidden')}
         onPress={() => navigation.navigate('SettingsSection', { section: 'hidden' })}

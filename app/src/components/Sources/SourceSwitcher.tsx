@@ -28,7 +28,10 @@ export const SourceSwitcher: FC = () => {
     if (id) dispatch(sourceChosen(id));
   };
   return (
-    <Focusable label={t('sources.shown', { name: shown.name })} onPress={choose} style={styles.button}>
+    <Focusable
+      label={t('sources.shown', { name: shown.name })}
+      onPress={choose}
+      style={styles.button}>
       <AppText variant="caption" numberOfLines={1} style={styles.name}>
         {shown.name}
       </AppText>

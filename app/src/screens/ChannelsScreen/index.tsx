@@ -42,7 +42,9 @@ const Channels: FC<Props & { sourceId: string }> = ({ sourceId, kind, title }) =
 };
 
 const ChannelsScreen: FC<Props> = props => (
-  <SourceGate title={props.title}>{sourceId => <Channels sourceId={sourceId} {...props} />}</SourceGate>
+  <SourceGate title={props.title}>
+    {sourceId => <Channels sourceId={sourceId} {...props} />}
+  </SourceGate>
 );
 
 export const LiveScreen: FC = () => (

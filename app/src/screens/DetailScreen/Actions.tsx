@@ -17,8 +17,10 @@ import { defineStyles } from '@themes/metrics';
 const ListToggle: FC<{ list: ListKind; item: Item }> = ({ list, item }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { data: listed = false } = useLibraryQuery([list, item.sourceId, item.key], ['lists'], ({ lists }) =>
-    lists.has(list, item),
+  const { data: listed = false } = useLibraryQuery(
+    [list, item.sourceId, item.key],
+    ['lists'],
+    ({ lists }) => lists.has(list, item),
   );
   return (
     <Button

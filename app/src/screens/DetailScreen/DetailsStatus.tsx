@@ -13,7 +13,12 @@ export const DetailsStatus: FC<DetailsState> = ({ details, verdict, retry }) => 
   const styles = useStyles();
   const { t } = useTranslation();
   if (details || verdict === 'ok') return null;
-  if (!verdict) return <View style={styles.status}><Spinner /></View>;
+  if (!verdict)
+    return (
+      <View style={styles.status}>
+        <Spinner />
+      </View>
+    );
   const known = verdict !== 'empty' && verdict !== 'not_a_panel';
   const cause = known ? `${translateCheck(`check:verdict.${verdict}.message`, {})}. ` : '';
   return (

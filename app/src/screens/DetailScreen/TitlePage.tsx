@@ -56,7 +56,9 @@ export const TitlePage: FC<{ item: Item }> = ({ item }) => {
       <Actions
         item={item}
         resumeAt={isShow ? (upNext?.resumeAt ?? null) : resumePosition(filmProgress)}
-        onPlay={isShow && !upNext ? undefined : fromStart => play(upNext?.episode.key ?? null, fromStart)}
+        onPlay={
+          isShow && !upNext ? undefined : fromStart => play(upNext?.episode.key ?? null, fromStart)
+        }
       />
       <DetailsStatus {...detailsState} />
     </View>

@@ -10,15 +10,20 @@ import { TitlePage } from './TitlePage';
 
 export const DetailScreen: FC<ScreenProps<'Detail'>> = ({ route, navigation }) => {
   const { t } = useTranslation();
-  const { data: item, failed, retry } = useLibraryQuery(route.params, ['catalogue'], ({ catalogue }) =>
-    catalogue.item(route.params),
-  );
+  const {
+    data: item,
+    failed,
+    retry,
+  } = useLibraryQuery(route.params, ['catalogue'], ({ catalogue }) => catalogue.item(route.params));
   return (
     <Screen onBack={navigation.goBack}>
       {failed && <FailureView onRetry={retry} />}
       {!failed && item === undefined && <LoadingView />}
       {item === null && (
-        <MessageView glyph={MissingGlyph} title={t('browse.missing')} message={t('browse.missingNext')}>
+        <MessageView
+          glyph={MissingGlyph}
+          title={t('browse.missing')}
+          message={t('browse.missingNext')}>
           <Button label={t('common.close')} onPress={navigation.goBack} />
         </MessageView>
       )}

@@ -59,7 +59,12 @@ export const GuideScreen: FC<ScreenProps<'Guide'>> = ({ route, navigation }) => 
         disabled={window.atStart}
         onPress={() => page(-1)}
       />
-      <Button label={t('browse.guide.now')} variant="plain" disabled={window.atStart} onPress={window.reset} />
+      <Button
+        label={t('browse.guide.now')}
+        variant="plain"
+        disabled={window.atStart}
+        onPress={window.reset}
+      />
       <IconButton
         glyph={LaterGlyph}
         label={t('browse.guide.later')}
@@ -69,7 +74,11 @@ export const GuideScreen: FC<ScreenProps<'Guide'>> = ({ route, navigation }) => 
     </>
   );
   return (
-    <ShelfLayout title={t('browse.guide.title')} choice={choice} actions={paging} onBack={navigation.goBack}>
+    <ShelfLayout
+      title={t('browse.guide.title')}
+      choice={choice}
+      actions={paging}
+      onBack={navigation.goBack}>
       <View {...swipe.panHandlers} style={styles.fill}>
         <GuideGrid shelf={choice.shelf} window={window} onPress={select} />
       </View>

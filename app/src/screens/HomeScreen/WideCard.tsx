@@ -29,7 +29,8 @@ export const WideCard: FC<Props> = ({ entry, width, onFocus }) => {
     if (!watched) return onAir?.now?.title ?? t(`browse.kind.${kind}`);
     return joinFacts(
       episode && t('browse.detail.episode', episode),
-      durationSec && t('browse.detail.minutesLeft', { minutes: wholeMinutes(durationSec - positionSec) }),
+      durationSec &&
+        t('browse.detail.minutesLeft', { minutes: wholeMinutes(durationSec - positionSec) }),
     );
   };
   const showMenu = (): void =>
@@ -42,7 +43,9 @@ export const WideCard: FC<Props> = ({ entry, width, onFocus }) => {
       width={width}
       ratio={WIDE_RATIO}
       progress={durationSec ? positionSec / durationSec : onAir?.elapsed}
-      picture={<Artwork item={item ?? { sourceId, name: title, image: null }} style={styles.fill} />}
+      picture={
+        <Artwork item={item ?? { sourceId, name: title, image: null }} style={styles.fill} />
+      }
       onFocus={() => item && onFocus?.(item)}
       onPress={item ? () => open(item) : showMenu}
       onLongPress={showMenu}

@@ -91,14 +91,21 @@ const Home: FC<{ sourceId: string; title: string }> = ({ sourceId, title }) => {
 
 export const HomeScreen: FC = () => {
   const title = useTranslation().t('common.menu.Home');
-  return <SourceGate title={title}>{sourceId => <Home sourceId={sourceId} title={title} />}</SourceGate>;
+  return (
+    <SourceGate title={title}>{sourceId => <Home sourceId={sourceId} title={title} />}</SourceGate>
+  );
 };
 
 const useStyles = defineStyles(({ size, gutter, wide }) => ({
   fill: { flex: 1 },
   preview: { height: size(0, 560), flexDirection: 'row', marginBottom: size(0, 30) },
   previewWords: { flex: 1, paddingTop: size(0, 110), paddingHorizontal: gutter, gap: size(0, 10) },
-  previewTop: { flexDirection: 'row', alignItems: 'center', gap: size(0, 16), minHeight: size(0, 60) },
+  previewTop: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: size(0, 16),
+    minHeight: size(0, 60),
+  },
   previewPicture: { width: size(0, 975) },
   hero: { gap: 12, marginHorizontal: gutter, marginTop: 4, marginBottom: 24 },
   heroPicture: { height: wide ? 280 : 210 },

@@ -49,7 +49,11 @@ const ResultRow: FC<{ item: Item }> = ({ item }) => {
 export const Results: FC<{ sourceId: string; query: string }> = ({ sourceId, query }) => {
   const { t } = useTranslation();
   const { line, size } = useMetrics();
-  const { data: items, failed, retry } = useLibraryQuery([sourceId, query], ['catalogue'], async ({ catalogue }) =>
+  const {
+    data: items,
+    failed,
+    retry,
+  } = useLibraryQuery([sourceId, query], ['catalogue'], async ({ catalogue }) =>
     query ? catalogue.search(sourceId, query) : [],
   );
   const found = query ? items?.length : undefined;
@@ -59,13 +63,22 @@ export const Results: FC<{ sourceId: string; query: string }> = ({ sourceId, que
 
   if (!query) {
     return (
-      <MessageView glyph={SearchGlyph} title={t('browse.search.prompt')} message={t('browse.search.promptNext')} />
+      <MessageView
+        glyph={SearchGlyph}
+        title={t('browse.search.prompt')}
+        message={t('browse.search.promptNext')}
+      />
     );
   }
   if (failed) return <FailureView onRetry={retry} />;
   if (!items) return <LoadingView />;
   if (items.length === 0) {
-    return <MessageView title={t('browse.search.none', { query })} message={t('browse.search.noneNext')} />;
+    return (
+      <MessageView
+        title={t('browse.search.none', { query })}
+        message={t('browse.search.noneNext')}
+      />
+    );
   }
   return (
     <FixedList

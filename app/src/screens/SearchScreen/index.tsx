@@ -53,11 +53,20 @@ const Search: FC<{ sourceId: string; title: string }> = ({ sourceId, title }) =>
 
 export const SearchScreen: FC = () => {
   const title = useTranslation().t('common.menu.Search');
-  return <SourceGate title={title}>{sourceId => <Search sourceId={sourceId} title={title} />}</SourceGate>;
+  return (
+    <SourceGate title={title}>
+      {sourceId => <Search sourceId={sourceId} title={title} />}
+    </SourceGate>
+  );
 };
 
 const useStyles = defineStyles(({ size, gutter, wide }) => ({
   panes: { flex: 1, flexDirection: isTv ? 'row' : 'column' },
   input: { paddingHorizontal: gutter, paddingVertical: size(8, 16), gap: size(0, 24) },
-  results: { flex: 1, paddingLeft: size(wide ? 8 : 0, 0), paddingRight: size(0, 60), paddingTop: size(0, 16) },
+  results: {
+    flex: 1,
+    paddingLeft: size(wide ? 8 : 0, 0),
+    paddingRight: size(0, 60),
+    paddingTop: size(0, 16),
+  },
 }));

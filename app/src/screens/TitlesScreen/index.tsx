@@ -58,7 +58,9 @@ const Titles: FC<Props & { sourceId: string }> = ({ sourceId, kind, title }) => 
 };
 
 const TitlesScreen: FC<Props> = props => (
-  <SourceGate title={props.title}>{sourceId => <Titles sourceId={sourceId} {...props} />}</SourceGate>
+  <SourceGate title={props.title}>
+    {sourceId => <Titles sourceId={sourceId} {...props} />}
+  </SourceGate>
 );
 
 export const MoviesScreen: FC = () => (

@@ -18,7 +18,13 @@ export const ensureDetails = async (
   if (!saved && (await catalogue.episodes(item)).length > 0) return 'ok';
   const connection = await connections.load(source.id);
   if (!connection) return 'wrong_credentials';
-  const answer = await fetchDetails(connection, source.options, item, networkFor(source.id), signal);
+  const answer = await fetchDetails(
+    connection,
+    source.options,
+    item,
+    networkFor(source.id),
+    signal,
+  );
   if (answer.details) await catalogue.saveDetails(item, answer.details);
   return answer.verdict;
 };

@@ -28,7 +28,9 @@ const listAction = async (list: ListKind, item: Listable): Promise<Action> => {
     label: t(`browse.actions.${listed ? words.remove : words.add}`),
     value: async () => {
       await setListed(list, item, !listed);
-      notify(t(`browse.actions.${listed ? 'removed' : 'added'}`, { list: t(`browse.${words.name}`) }));
+      notify(
+        t(`browse.actions.${listed ? 'removed' : 'added'}`, { list: t(`browse.${words.name}`) }),
+      );
     },
   };
 };

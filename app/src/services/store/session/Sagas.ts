@@ -8,6 +8,7 @@ import {
   startLibrary,
   StorageBusyError,
 } from '@services/library';
+import { stopPlayback } from '@services/player';
 import { stopChecks } from '@services/sourceCheck/checkRun';
 import { startTelemetry, track } from '@services/telemetry';
 import { loadPreferences } from '../preferences/Sagas';
@@ -49,7 +50,9 @@ export function* startUp(): SagaIterator {
 }
 
 function* erase(): SagaIterator {
-  const erased: boolean = yield call(() => attempt(stopChecks().then(eraseDevice)));
+  const erased: boolean = yield call(() =>
+    attempt(Promise.all([stopChecks(), stopPlayback()]).then(eraseDevice)),
+  );
   if (erased) yield put(returnedToWelcome());
   yield put(eraseEnded());
 }

@@ -35,4 +35,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { startRetried, startFailed, entered, returnedToWelcome, eraseRequested, eraseEnded } = sessionSlice.actions;
+export const { startRetried, startFailed, entered, returnedToWelcome, eraseRequested, eraseEnded } =
+  sessionSlice.actions;
