@@ -6,12 +6,11 @@ import { ITEM_COLUMNS, unpackItem, type ItemRecord, type StoredItem } from './pa
 
 const MOST_RELATIVES = 32;
 
-/**
- * SQL that selects `column` for a key and its twins. `base` is an SQL expression for the key
- * without a suffix; `$` is the character after the suffix's `#`.
- */
-export const relativesIn = (table: string, column: string, base: string): string =>
-  `SELECT ${column} FROM ${table} WHERE key >= ${base} AND key < ${base} || '$' LIMIT ${MOST_RELATIVES}`;
+/** SQL that selects the keys of an entry and its twins. `base` is an expression for the plain key. */
+export const relativesIn = (table: string, base: string): string =>
+  `SELECT key FROM ${table} WHERE key = ${base}
+   UNION ALL SELECT key FROM ${table} WHERE key > ${base} || '#' AND key < ${base} || '$'
+   LIMIT ${MOST_RELATIVES}`;
 
 /** Answers in the order asked, with null for what is missing. */
 export async function findItems(
@@ -30,9 +29,8 @@ export async function findItems(
     const records = await sql.all<ItemRecord & { asked: number }>(
       `SELECT wanted.key AS asked, ${ITEM_COLUMNS}
        FROM json_each(?) wanted CROSS JOIN ${items} item
-       WHERE item.id IN (
-         SELECT id FROM ${items} WHERE key = wanted.value ->> 0
-         UNION SELECT id FROM (${relativesIn(items, 'id', '(wanted.value ->> 1)')})
+       WHERE item.key IN (
+         SELECT wanted.value ->> 0 UNION ALL ${relativesIn(items, '(wanted.value ->> 1)')}
        )
        ORDER BY item.key`,
       [keys],

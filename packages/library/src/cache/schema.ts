@@ -41,7 +41,9 @@ export const guideTables = (generation: number): string => `
   CREATE TABLE days_${generation} (
     channel TEXT, day INTEGER, first INTEGER, penultimate INTEGER, body TEXT
   );
-  CREATE TABLE links_${generation} (key TEXT PRIMARY KEY, channel TEXT, shift REAL) WITHOUT ROWID;`;
+  CREATE TABLE links_${generation} (
+    key TEXT PRIMARY KEY, name TEXT, channel TEXT, shift REAL
+  ) WITHOUT ROWID;`;
 
 export const guideIndex = (generation: number): string =>
   `CREATE INDEX days_by_channel_${generation} ON days_${generation} (channel, day, first, penultimate)`;

@@ -6,23 +6,19 @@ import { createGuideWriter } from './guideWriter';
 import { createListWriter } from './listWriter';
 import { StageClosed, type Stage } from './stage';
 
-/** How long an import may work before it lets the platform draw. */
-const BREATHE_EVERY_MS = 12;
-
 export function createImport(
   generations: Generations,
   notify: Notify,
   sourceId: string,
   replace: boolean,
 ): CatalogueImport {
-  const { database, clock } = generations;
+  const { database } = generations;
   const held = new Set<number>();
   const whole: Swap[] = [];
   let channelList: number | undefined;
   let published = false;
   let closed = false;
   let mustReplace = replace;
-  let breathedAt = clock.now();
 
   const release = (generation: number): void => {
     held.delete(generation);
@@ -68,16 +64,10 @@ export function createImport(
       sourceId,
       generation,
       generations,
-      async step(work) {
-        const result = await database.task(sql =>
+      step: work =>
+        database.task(sql =>
           held.has(generation) && !completed ? work(sql) : Promise.reject(new StageClosed()),
-        );
-        if (Math.abs(clock.now() - breathedAt) >= BREATHE_EVERY_MS) {
-          await clock.breathe();
-          breathedAt = clock.now();
-        }
-        return result;
-      },
+        ),
       async complete(slots) {
         if (!held.has(generation)) {
           return;

@@ -93,7 +93,7 @@ export function createGuideWriter(
           if (list !== undefined) {
             linkCount += await sql.run(
               `INSERT OR IGNORE INTO links_${generation}
-               SELECT item.key, link.value ->> 'channelId', item.body ->> 3
+               SELECT item.key, item.body ->> 0, link.value ->> 'channelId', item.body ->> 3
                FROM json_each(?) link CROSS JOIN items_${list} item
                WHERE item.key = link.value ->> 'key'`,
               [JSON.stringify(batch)],

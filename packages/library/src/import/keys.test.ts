@@ -122,7 +122,8 @@ test('thousands of rows with one key each keep their own stream', async () => {
 test.each(['http://a.test/1', 'http://a.test/2', 'http://a.test/3'])(
   'the favourite %s keeps its stream as twins come and go',
   async mine => {
-    const everyone = [1, 2, 3].map(n => news(`http://a.test/${n}`));
+    const similar = Array.from({ length: 50 }, (_, n) => row('live', `News ${n}`));
+    const everyone = [...similar, ...[1, 2, 3].map(n => news(`http://a.test/${n}`))];
     const library = await startWithFavourite([news(mine)], mine);
 
     for (const rows of [everyone, everyone, [...everyone, news(mine.replace('a.', 'b.'))]]) {

@@ -6,7 +6,10 @@ export interface Stage {
   sourceId: string;
   generation: number;
   generations: Generations;
-  /** Queues one short piece of work. It rejects with `StageClosed` once the stage is given up. */
+  /**
+   * Queues one short piece of work, or rejects with `StageClosed` once the stage is given up. The
+   * app's SQLite runs on another thread, so the screen gets its turn at every step.
+   */
   step: Step;
   /** Hands the finished generation over, to be swapped into these slots. */
   complete(slots: readonly Slot[]): Promise<void>;

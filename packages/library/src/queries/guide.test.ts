@@ -81,6 +81,20 @@ test('the old guide serves a refreshed list whose own guide failed', async () =>
   }
 });
 
+test('a channel never shows the guide of one that only has a similar key or the same id', async () => {
+  const library = await startWithGuide([programme('News', 0, 1)]);
+  await importRows(library, [row('live', 'Other', { key: KEY }), row('live', 'One')]);
+  const keys = (await library.catalogue.page(shelf('live'), 0, 2)).map(item => item.key);
+  expect([...(await library.guide.nowNext(SOURCE, keys, NOON)).keys()]).toEqual([keys[1]]);
+
+  const guide = {
+    ...guideOf([programme('News', 0, 1)]),
+    links: [{ key: `${KEY} HD`, channelId: 'one' }],
+  };
+  await importRows(library, [row('live', 'One'), row('live', 'One HD')], { guide });
+  expect((await library.guide.nowNext(SOURCE, [KEY], NOON)).size).toBe(0);
+});
+
 test("the matcher sees this import's channels and radio, under their final keys", async () => {
   const { library } = await startWithSource();
   const running = await library.beginImport(SOURCE);

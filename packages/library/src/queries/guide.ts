@@ -15,9 +15,10 @@ interface DayRecord {
 /**
  * Reads from the day of the last programme that starts by `since` to a day by which two more have
  * started after `until`: the next one, and the one that ends it. Mostly that is a single day.
- * A channel that has gained or lost a twin since the guide came uses a relative's link.
+ * A channel that has gained or lost a twin since the guide came uses the link of a relative
+ * with its name.
  */
-const daysQuery = (generation: number): string => {
+const daysQuery = (generation: number, list: number): string => {
   const days = `days_${generation}`;
   const links = `links_${generation}`;
   const ofChannel = `${days} WHERE channel = channels.id`;
@@ -28,7 +29,8 @@ const daysQuery = (generation: number): string => {
       FROM json_each(?) wanted CROSS JOIN ${links} link
       WHERE link.key = coalesce(
         (SELECT key FROM ${links} WHERE key = wanted.value ->> 0),
-        (SELECT key FROM (${relativesIn(links, 'key', '(wanted.value ->> 1)')}))
+        (SELECT key FROM ${links} WHERE key IN (${relativesIn(links, '(wanted.value ->> 1)')})
+         AND name = (SELECT body ->> 0 FROM items_${list} WHERE key = wanted.value ->> 0))
       )
     )
     SELECT asked, shiftMs, day, body FROM span CROSS JOIN channels CROSS JOIN ${days} stored
@@ -52,9 +54,10 @@ export function createGuide(generations: Generations): Guide {
   ): Promise<Map<string, Programme[]>> {
     const records = await generations.database.task(async sql => {
       const generation = generations.inSlot(sourceId, 'guide');
-      return generation === undefined
+      const list = generations.inSlot(sourceId, 'live');
+      return generation === undefined || list === undefined
         ? []
-        : sql.all<DayRecord>(daysQuery(generation), [
+        : sql.all<DayRecord>(daysQuery(generation, list), [
             from,
             to,
             JSON.stringify(keys.map(key => [key, baseKey(key)])),
