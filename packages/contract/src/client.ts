@@ -54,9 +54,7 @@ const call = async (
     name,
     method,
     path: query ? `${path}?${query}` : path,
-    body: ['POST', 'PUT'].includes(method)
-      ? Object.fromEntries(pick(endpoint.body, fields))
-      : undefined,
+    body: endpoint.body && Object.fromEntries(pick(endpoint.body, fields)),
     access: endpoint.access,
     bearer,
     bytes: endpoint.reply === 'bytes',

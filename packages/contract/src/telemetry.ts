@@ -1,3 +1,4 @@
+import { FAILURE_CODES } from '@iptv-player/playback';
 import { ITEM_KINDS, VERDICTS, WARNINGS } from '@iptv-player/sources';
 import { z } from 'zod';
 import { deviceKindSchema } from './devices';
@@ -10,8 +11,6 @@ export const MAX_CRASH_FRAMES = 30;
 const kind = z.enum(ITEM_KINDS);
 const count = z.int().min(0);
 const verdict = z.enum(VERDICTS);
-/** One of the player's failure codes. */
-const failureCode = z.string().regex(/^[a-z_]{1,32}$/);
 const version = z.string().regex(/^[\w.+-]{0,32}$/);
 
 /** Every event there is. No field can hold a title, an address or typed text. */
@@ -21,7 +20,7 @@ export const analyticsEventSchema = z.discriminatedUnion('name', [
   z.object({ name: z.literal('source_saved'), type: sourceTypeSchema }),
   z.object({ name: z.literal('source_deleted'), type: sourceTypeSchema }),
   z.object({ name: z.literal('playback_started'), kind }),
-  z.object({ name: z.literal('playback_failed'), kind, code: failureCode }),
+  z.object({ name: z.literal('playback_failed'), kind, code: z.enum(FAILURE_CODES) }),
   z.object({ name: z.literal('search_made'), results: count }),
   z.object({ name: z.literal('subtitle_loaded'), from: z.enum(['search', 'link']) }),
   z.object({ name: z.literal('signed_in'), method: z.enum(['email', 'google', 'apple', 'qr']) }),

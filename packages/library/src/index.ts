@@ -1,6 +1,7 @@
 export * from './model/catalogue';
 export * from './model/database';
 export * from './model/library';
+export * from './model/sync';
 export * from './model/userData';
 export { openLibrary } from './openLibrary';
 export { foldText } from './rules/foldText';

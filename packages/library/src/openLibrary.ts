@@ -10,6 +10,7 @@ import { createSearch } from './queries/search';
 import { createShelfQueries } from './queries/shelves';
 import { scrub, tableNames } from './sql/housekeeping';
 import { queueDatabase } from './sql/queuedDatabase';
+import { createAccountSync } from './sync/accountSync';
 import {
   createHiddenCategories,
   createHiddenIds,
@@ -75,6 +76,7 @@ export async function openLibrary({ user, catalogue }: Databases, clock: Clock):
     subtitles: createSubtitleChoices(store),
     facts: createFacts(store),
     journal: createJournal(store),
+    syncWith: ports => createAccountSync({ ...store, ...ports, dropCache }),
 
     async beginImport(sourceId, options) {
       const { close, ...rest } = createImport(

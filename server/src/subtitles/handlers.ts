@@ -2,6 +2,7 @@ import { readFile, readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ApiError } from '@iptv-player/contract';
 import type { OnlineSubtitle } from '@iptv-player/contract';
+import { foldText } from '@iptv-player/library';
 import type { Handlers } from '../http/api';
 import { sha256 } from '../security/vault';
 
@@ -16,12 +17,9 @@ interface SubtitleFile {
 
 const wordsOf = (text: string): Set<string> =>
   new Set(
-    text
-      .normalize('NFKD')
-      .replace(/[\p{M}'’]/gu, '')
-      .toLowerCase()
-      .replace(/ı/g, 'i')
-      .match(/[\p{L}\p{N}]+/gu),
+    foldText(text)
+      .replaceAll("'", '')
+      .match(/[\p{L}\p{M}\p{N}]+/gu),
   );
 
 /** Gives `tr` for `tur` and `TR` too. */

@@ -69,7 +69,8 @@ export const syncHandlers = (context: Context): Handlers<'pullChanges' | 'pushCh
           throw new ApiError('account_deleted');
         }
         const { write, winners } = planWrite(base, records, now());
-        if (write.added > 0 && base.recordCount + write.added > limits.recordsPerAccount) {
+        const grows = write.added > 0 && write.deletedSourceIds.length === 0;
+        if (grows && base.recordCount + write.added > limits.recordsPerAccount) {
           throw new ApiError('account_full');
         }
         if (write.records.length === 0 || (await store.write(userId, base, write))) {

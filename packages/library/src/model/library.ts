@@ -1,4 +1,5 @@
 import type { Catalogue, CatalogueImport, Guide } from './catalogue';
+import type { AccountSync, SyncPorts } from './sync';
 import type {
   DeviceFacts,
   HiddenCategories,
@@ -35,6 +36,8 @@ export interface Library {
   subtitles: SubtitleChoices;
   facts: DeviceFacts;
   journal: Journal;
+  /** Call it once. Edits are queued for the attached account whether or not it has been called. */
+  syncWith(ports: SyncPorts): AccountSync;
   /** `replace` drops on publish what this import does not bring, for a source that changed type. */
   beginImport(sourceId: string, options?: { replace?: boolean }): Promise<CatalogueImport>;
   /** Empties both databases, down to the freed pages. */

@@ -7,7 +7,8 @@ import {
   type SubtitleChoices,
 } from '../model/userData';
 import type { HiddenIds } from '../queries/shelves';
-import { changeRecords, NONE, type UserStore } from './records';
+import { changeRecords, type UserStore } from './records';
+import { NONE } from './rows';
 
 export function createHiddenCategories(store: UserStore): HiddenCategories {
   return {

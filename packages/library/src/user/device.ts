@@ -1,5 +1,6 @@
 import type { DeviceFacts, Journal } from '../model/userData';
-import { NONE, type UserStore } from './records';
+import { type UserStore } from './records';
+import { NONE } from './rows';
 
 export const MOST_EVENTS = 200;
 export const MOST_HOSTS = 200;

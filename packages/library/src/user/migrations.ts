@@ -73,7 +73,22 @@ const MIGRATIONS = [
      purpose TEXT NOT NULL,
      last_at INTEGER NOT NULL,
      PRIMARY KEY (source_id, host, purpose)
-   );`,
+   );
+   CREATE TABLE account (
+     user_id TEXT NOT NULL,
+     attached_at INTEGER NOT NULL,
+     cursor INTEGER NOT NULL
+   );
+   CREATE TABLE account_records (
+     table_name TEXT NOT NULL,
+     record_key TEXT NOT NULL,
+     source_id TEXT NOT NULL,
+     version INTEGER NOT NULL DEFAULT -1,
+     unsent_edits INTEGER NOT NULL DEFAULT 0,
+     edited_at INTEGER,
+     PRIMARY KEY (table_name, record_key)
+   );
+   CREATE INDEX outbox ON account_records (table_name) WHERE unsent_edits > 0;`,
 ];
 
 /** The tables whose rows go when their source does. */
@@ -85,6 +100,7 @@ export const TABLES_OF_A_SOURCE = [
   'source_checks',
   'facts',
   'hosts',
+  'account_records',
 ];
 
 /** The user's data was written by a later version of the app. It has been left untouched. */

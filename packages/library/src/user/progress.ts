@@ -4,7 +4,8 @@ import type { ContinueEntry, Progress, ProgressLog, Remembered } from '../model/
 import { findEpisode, type ItemLookup } from '../queries/items';
 import { CONTINUE_WATCHING_LIMIT, isFinished } from '../rules/progress';
 import { remember } from './lists';
-import { changeRecords, NONE, type UserStore } from './records';
+import { changeRecords, type UserStore } from './records';
+import { NONE } from './rows';
 import { recordsOf, RELATIVES, relativesParams } from './savedKeys';
 
 interface ProgressRecord {

@@ -1,7 +1,9 @@
 import type { Clock } from '@iptv-player/sources';
-import type { SqlDatabase, SqlValue } from '../model/database';
+import type { SqlDatabase } from '../model/database';
 import type { Notify, Topic } from '../model/library';
 import type { QueuedDatabase } from '../sql/queuedDatabase';
+import { followsAccount, queueEdit } from '../sync/ledger';
+import { readRow, storeRow, type RecordChange } from './rows';
 
 export interface UserStore {
   database: QueuedDatabase;
@@ -9,58 +11,29 @@ export interface UserStore {
   notify: Notify;
 }
 
-/** The tables that follow the user from device to device. */
-export type SyncedTable =
-  | 'sources'
-  | 'list_entries'
-  | 'progress'
-  | 'hidden_categories'
-  | 'preferences'
-  | 'subtitle_choices';
-
-export interface RecordChange {
-  table: SyncedTable;
-  /** The primary key, by column. */
-  key: Record<string, string>;
-  /** The other columns, or null to delete the record. */
-  values: Record<string, SqlValue> | null;
-}
-
-/** Key columns are never null, so a film's episode and a fact of no source are empty text. */
-export const NONE = '';
-
 export async function hasSource(sql: SqlDatabase, id: string): Promise<boolean> {
   return (await sql.all('SELECT 1 FROM sources WHERE id = ?', [id])).length > 0;
 }
 
 /**
- * The one way in which a synced record changes; call it inside a transaction. `updated_at` rises
- * with every write, even when the clock has gone back. A late write for a source that has been
- * removed is dropped.
+ * The one way in which the user changes a synced record; call it inside a transaction.
+ * `updated_at` rises with every write, even when the clock has gone back. A late write for a
+ * source that has been removed is dropped.
  */
 export async function writeRecord(
   sql: SqlDatabase,
   now: number,
-  { table, key, values }: RecordChange,
+  change: RecordChange,
 ): Promise<void> {
-  const keyColumns = Object.keys(key);
-  if (values === null) {
-    const where = keyColumns.map(column => `${column} = ?`).join(' AND ');
-    await sql.run(`DELETE FROM ${table} WHERE ${where}`, Object.values(key));
+  const { key, values } = change;
+  if (values && key.source_id !== undefined && !(await hasSource(sql, key.source_id))) {
     return;
   }
-  if (key.source_id !== undefined && !(await hasSource(sql, key.source_id))) {
-    return;
+  const before = await readRow(sql, change);
+  await storeRow(sql, change, Math.max(now, (before?.updated_at ?? -Infinity) + 1));
+  if (await followsAccount(sql, change, before === undefined)) {
+    await queueEdit(sql, change, now);
   }
-  const record = { ...key, ...values, updated_at: now };
-  const columns = Object.keys(record);
-  const updates = Object.keys(values).map(column => `${column} = excluded.${column}`);
-  updates.push('updated_at = max(excluded.updated_at, updated_at + 1)');
-  await sql.run(
-    `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
-     ON CONFLICT (${keyColumns.join()}) DO UPDATE SET ${updates.join()}`,
-    Object.values(record),
-  );
 }
 
 /** Writes all of the changes or none, then tells listeners. */
