@@ -126,3 +126,18 @@ test('Privacy works by remote, in Turkish', async ({ openDevice }) => {
   await shot(tv, 'privacy-tv-open');
   await press('Enter', button(tv, 'Vazgeç'));
 });
+
+test('a page on plain http says so, instead of keeping passwords in the clear', async ({
+  browser,
+  backend,
+}) => {
+  const page = await browser.newPage();
+  // Answered from loopback, under a name that the browser does not count as secure.
+  await page.route('**', async route => {
+    const { pathname } = new URL(route.request().url());
+    await route.fulfill({ response: await page.request.get(backend.url + pathname) });
+  });
+  await page.goto('http://home.example/');
+  await expect(text(page, 'This page is not secure')).toBeVisible();
+  await page.close();
+});
