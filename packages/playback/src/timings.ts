@@ -8,6 +8,8 @@ export const LINGER_MS = 30_000;
 /** Seconds with no movement before a stream is given up. A film's index can take a while. */
 export const START_LIMIT_SEC = { live: 15, film: 25 };
 export const STALL_LIMIT_SEC = { live: 12, film: 20 };
+/** With no network, what was buffered plays out and nothing more is worth waiting for. */
+export const OFFLINE_LIMIT_SEC = 2;
 /** Playing this long earns back every retry. */
 export const STEADY_SEC = 30;
 /** So does getting this much further into a film, which is bounded by its own length. */

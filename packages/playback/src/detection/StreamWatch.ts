@@ -1,6 +1,6 @@
-import type { Clock } from '@iptv-player/sources';
+import type { Network } from '@iptv-player/sources';
 import type { EngineEvent, EngineFault, EngineStream, Tracks, VideoEngine } from '../model/engine';
-import { STALL_LIMIT_SEC, START_LIMIT_SEC } from '../timings';
+import { OFFLINE_LIMIT_SEC, STALL_LIMIT_SEC, START_LIMIT_SEC } from '../timings';
 
 /** How one opening of a stream came to an end. */
 export interface Trouble {
@@ -30,12 +30,13 @@ export class StreamWatch {
   /** Settles once the engine has let go. Null when it was closed from outside. */
   readonly done: Promise<Trouble | null>;
   started = false;
+  /** False while the engine waits for data. */
+  flowing = false;
 
   private settle!: (trouble: Promise<Trouble | null>) => void;
   private cancelBeat: () => void;
   private closed = false;
   private paused = false;
-  private flowing = false;
   private lastTick: number | null = null;
   private movedSinceBeat = false;
   private silentSec = 0;
@@ -45,7 +46,7 @@ export class StreamWatch {
 
   constructor(
     private readonly engine: VideoEngine,
-    private readonly clock: Clock,
+    private readonly network: Network,
     private readonly stream: EngineStream,
     private readonly observer: StreamObserver,
   ) {
@@ -55,7 +56,7 @@ export class StreamWatch {
     if (stream.startAtSec > 0) {
       this.expectPosition(stream.startAtSec);
     }
-    this.cancelBeat = clock.after(1000, () => this.beat());
+    this.cancelBeat = network.clock.after(1000, () => this.beat());
     engine.open(stream, event => this.hear(event));
   }
 
@@ -150,12 +151,19 @@ export class StreamWatch {
     this.movedSinceBeat = false;
     this.silentSec = moved || this.paused ? 0 : this.silentSec + 1;
     const limits = this.started ? STALL_LIMIT_SEC : START_LIMIT_SEC;
-    if (this.silentSec >= limits[this.stream.live ? 'live' : 'film']) {
+    const limitSec = this.network.isOnline()
+      ? limits[this.stream.live ? 'live' : 'film']
+      : OFFLINE_LIMIT_SEC;
+    if (this.silentSec >= limitSec) {
       return this.close({ kind: 'silence' });
     }
-    this.cancelBeat = this.clock.after(1000, () => this.beat());
+    this.cancelBeat = this.network.clock.after(1000, () => this.beat());
     if (moved) {
       this.playedSec += 1;
+      if (this.seeking?.giveUpAt === this.playedSec + 1) {
+        // An engine can lose a seek that came before it was ready.
+        this.engine.seek(this.seeking.toSec);
+      }
       this.observer.playedSecond();
     }
   }

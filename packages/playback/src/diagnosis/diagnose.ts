@@ -1,4 +1,4 @@
-import { describeStream, type Platform } from '@iptv-player/sources';
+import { describeStream, verdictOfStatus, type Platform } from '@iptv-player/sources';
 import type { Trouble } from '../detection/StreamWatch';
 import type { Failure, FailureCode } from '../model/failure';
 import type { Candidate, Playable } from '../model/playable';
@@ -29,7 +29,6 @@ export interface Inquiry {
 const LIMIT_STATUSES = [458, 509];
 /** What providers also answer when every connection is in use. */
 const MAYBE_LIMIT_STATUSES = [401, 403, 503];
-const LOGIN_STATUSES = [401, 513];
 
 /** When the probe gets a stream that the engine could not play. Other causes blame the codec. */
 const BLAME_WHEN_SERVED: Partial<Record<Trouble['cause']['kind'], FailureCode>> = {
@@ -46,13 +45,15 @@ function codeOfStatus(status: number, account: AccountStanding | null): FailureC
   if (LIMIT_STATUSES.includes(status) || (account?.full && MAYBE_LIMIT_STATUSES.includes(status))) {
     return 'connection_limit';
   }
-  if (LOGIN_STATUSES.includes(status)) {
+  const verdict = verdictOfStatus(status);
+  if (verdict === 'wrong_credentials') {
+    // A panel that has just accepted the login is refusing this stream alone.
     return account ? 'refused' : 'wrong_credentials';
   }
   if (status === 404 || status === 410) {
     return 'gone';
   }
-  return status >= 500 && status < 600 ? 'server_error' : 'refused';
+  return verdict === 'server_error' ? verdict : 'refused';
 }
 
 async function judgeStatus(

@@ -92,7 +92,7 @@ export class Viewing {
     if (this.status === 'ended') {
       this.seek(0);
     } else if (this.status === 'paused' && this.watch?.isOpen) {
-      this.enter('playing');
+      this.enter(this.watch.flowing ? 'playing' : 'buffering');
       this.watch.resume();
     } else if (this.status === 'paused') {
       this.connect(true);
@@ -170,7 +170,7 @@ export class Viewing {
       startAtSec: progress.positionSec,
     };
     const observer = this.observer(candidate);
-    const watch = new StreamWatch(stage.engine, playable.network.clock, stream, observer);
+    const watch = new StreamWatch(stage.engine, playable.network, stream, observer);
     this.watch = watch;
     const forget = onAbort(signal, () => watch.close());
     const trouble = await watch.done;

@@ -32,6 +32,16 @@ describe.each(PLATFORMS)('progress on %s', platform => {
     expect(rig.saved).toEqual([]);
   });
 
+  test('a resume point that the engine lost is asked for again, not overwritten', async () => {
+    rig.play(film(), { startAtSec: 300 });
+    rig.provider.reply = () => {
+      rig.engine.positionSec = 0;
+      return { content: 'mp4', durationSec: 900 };
+    };
+    await rig.pass(11);
+    expect(positions()).toEqual([308]);
+  });
+
   test('a late tick does not undo a seek', async () => {
     rig.play(film());
     await rig.pass(5);

@@ -71,6 +71,7 @@ describe.each(PLATFORMS)('recovery on %s', platform => {
   });
 
   test('a film that cannot seek does not play the same stretch for ever', async () => {
+    rig.engine.seek = () => {};
     rig.provider.reply = () => {
       rig.engine.positionSec = 0;
       return { content: 'mp4', durationSec: 900, fault: { type: 'ends', afterSec: 10 } };

@@ -7,6 +7,9 @@ import type { Reader } from './readers';
 // Its log lines hold the address.
 mpegts.LoggingControl.enableAll = false;
 
+/** Longer than the gap between two key frames. */
+const FRUITLESS_LIMIT_SEC = 10;
+
 const faultOf = (type: string, detail: string, status: number | undefined): EngineFault => {
   if (detail === mpegts.ErrorDetails.NETWORK_STATUS_CODE_INVALID && status) {
     return { kind: 'http', status };
@@ -22,6 +25,7 @@ export const readTs: Reader = (video, { url, live, startAtSec }, emit) => {
     { type: 'mpegts', url, isLive: live },
     {
       enableStashBuffer: false,
+      statisticsInfoReportInterval: 1000,
       lazyLoad: !live,
       autoCleanupSourceBuffer: true,
       referrerPolicy: 'no-referrer',
@@ -35,6 +39,14 @@ export const readTs: Reader = (video, { url, live, startAtSec }, emit) => {
   reader.on(mpegts.Events.LOADING_COMPLETE, () => {
     if (!reader.mediaInfo.mimeType) {
       emit({ type: 'fault', fault: { kind: 'container' } });
+    }
+  });
+  // Nor does a codec that mpegts.js does not know: the data flows, and nothing is ever found in it.
+  let fruitlessReports = 0;
+  reader.on(mpegts.Events.STATISTICS_INFO, ({ speed }: { speed?: number }) => {
+    fruitlessReports += speed && !reader.mediaInfo.mimeType ? 1 : 0;
+    if (fruitlessReports === FRUITLESS_LIMIT_SEC) {
+      emit({ type: 'fault', fault: { kind: 'decoder' } });
     }
   });
   reader.attachMediaElement(video);
