@@ -109,8 +109,8 @@ export const browse = defineMessages(
     missingNext: 'Listelerinizde kalır; sağlayıcınız geri eklerse yeniden oynatılır.',
     unavailable: 'Kaynakta yok',
     guide: {
-      title: 'Rehber',
-      none: 'Rehber verisi yok',
+      title: 'Yayın akışı',
+      none: 'Yayın akışı yok',
       next: 'Sonraki {{time}}: {{title}}',
       earlier: 'Daha önce',
       later: 'Daha sonra',

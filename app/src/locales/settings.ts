@@ -35,10 +35,10 @@ export const settings = defineMessages(
     system: 'Sistem',
     audioLanguage: 'Tercih edilen ses dili',
     subtitleLanguage: 'Tercih edilen altyazı dili',
-    sourceDefault: 'Kaynağın varsayılanı',
+    sourceDefault: 'Varsayılan',
     off: 'Kapalı',
     hidden: {
-      help: 'İşaretli kategoriler listelerde, rehberde ve aramada görünmez.',
+      help: 'İşaretli kategoriler listelerde, yayın akışında ve aramada görünmez.',
       filter: 'Kategorileri süz',
       hideAll: 'Tümünü gizle',
       showAll: 'Tümünü göster',

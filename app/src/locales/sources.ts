@@ -79,7 +79,7 @@ export const sources = defineMessages(
     delete: 'Sil',
     deleteTitle: '{{name}} silinsin mi?',
     deleteMessage:
-      'Giriş bilgileri, kanalları, rehberi, favorileri ve izleme durumu bu cihazdan, oturum açtıysanız tüm cihazlarınızdan silinir.',
+      'Giriş bilgileri, kanalları, yayın akışı, favorileri ve izleme durumu bu cihazdan, oturum açtıysanız tüm cihazlarınızdan silinir.',
     status: { ok: 'Çalışıyor', error: 'Hata', checking: 'Denetleniyor', unchecked: 'Denetlenmedi' },
     lastChecked: 'Son denetim {{when}}',
     loginMissing: 'Bu kaynağın giriş bilgileri yeniden gerekiyor',
@@ -105,7 +105,7 @@ export const sources = defineMessages(
         'Tarayıcı her zaman kendi değerini gönderir. Bunu telefon ve TV uygulamaları kullanır.',
       liveFormat: 'Canlı yayın biçimi',
       automatic: 'Otomatik',
-      guideShift: 'Rehber saat farkı',
+      guideShift: 'Yayın akışı saat farkı',
       noShift: 'Yok',
       shiftHours: '{{hours}} sa',
       encoding: 'Metin kodlaması',

@@ -40,7 +40,9 @@ const useStyles = defineStyles(() => ({
   bar: { borderTopWidth: 1, borderColor: palette.hairline },
   items: { flexDirection: 'row', justifyContent: 'center' },
   item: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 44,
     maxWidth: 110,
     minHeight: 56,
     alignItems: 'center',

@@ -6,16 +6,19 @@ import { Picture } from './Picture';
 
 interface Props {
   item: Pick<Item, 'sourceId' | 'name' | 'image'>;
+  /** A wide picture, which covers the rest once it has loaded. */
+  backdrop?: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Fills a wide frame with a poster or logo of any shape, whole, over a blur of itself. */
-export const Artwork: FC<Props> = ({ item: { sourceId, name, image }, style }) => (
+export const Artwork: FC<Props> = ({ item: { sourceId, name, image }, backdrop, style }) => (
   <View style={[styles.frame, style]}>
     {image && (
       <Picture uri={image} sourceId={sourceId} name="" blurRadius={24} style={styles.blur} />
     )}
     <Picture uri={image} sourceId={sourceId} name={name} fit="contain" style={styles.whole} />
+    {backdrop && <Picture uri={backdrop} sourceId={sourceId} name="" style={styles.whole} />}
   </View>
 );
 

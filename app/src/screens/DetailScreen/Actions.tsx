@@ -82,7 +82,12 @@ export const Actions: FC<Props> = ({ item, resumeAt, onPlay }) => {
 const useStyles = defineStyles(({ size }) => {
   const stacked = { justifyContent: 'flex-start' } as const;
   return {
-    actions: { gap: size(8, 0), maxWidth: size(480, 480), marginLeft: size(0, -24) },
+    actions: {
+      marginTop: size(6, 12),
+      gap: size(8, 0),
+      maxWidth: size(480, 480),
+      marginLeft: size(0, -24),
+    },
     action: isTv ? stacked : {},
     toggles: { flexDirection: isTv ? 'column' : 'row' },
     toggle: isTv ? stacked : { flex: 1 },

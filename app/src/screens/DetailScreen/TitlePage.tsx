@@ -66,6 +66,7 @@ export const TitlePage: FC<{ item: Item }> = ({ item }) => {
   const picture = (
     <Artwork
       item={{ ...item, image: item.image ?? details?.poster ?? null }}
+      backdrop={isTv && isShow ? details?.backdrop : null}
       style={isTv && isShow ? styles.banner : styles.picture}
     />
   );

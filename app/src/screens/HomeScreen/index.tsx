@@ -15,7 +15,7 @@ import { AppText } from '@components/Typography/AppText';
 import { useOpenItem } from '@hooks/useOpenItem';
 import { isChannel } from '@services/catalogue/itemMenu';
 import { isTv } from '@services/device';
-import { defineStyles } from '@themes/metrics';
+import { defineStyles, useMetrics } from '@themes/metrics';
 import { Rail } from './Rail';
 import { useHomeRows, type HomeRow } from './useHomeRows';
 
@@ -55,6 +55,7 @@ const TvHome: FC<{ rows: HomeRow[] }> = ({ rows }) => {
 const TouchHome: FC<{ rows: HomeRow[] }> = ({ rows }) => {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { wide } = useMetrics();
   const open = useOpenItem();
   const items = itemsOf(rows);
   const featured = items.find(item => !isChannel(item)) ?? items[0];
@@ -66,7 +67,9 @@ const TouchHome: FC<{ rows: HomeRow[] }> = ({ rows }) => {
           onPress={() => open(featured)}
           style={styles.hero}>
           <Artwork item={featured} style={styles.heroPicture} />
-          <ItemSummary item={featured} plotLines={0} />
+          <View style={styles.heroWords}>
+            <ItemSummary item={featured} plotLines={wide ? 5 : 0} />
+          </View>
         </Focusable>
       )}
       {rows.map(row => (
@@ -107,6 +110,13 @@ const useStyles = defineStyles(({ size, gutter, wide }) => ({
     minHeight: size(0, 60),
   },
   previewPicture: { width: size(0, 975) },
-  hero: { gap: 12, marginHorizontal: gutter, marginTop: 4, marginBottom: 24 },
-  heroPicture: { height: wide ? 280 : 210 },
+  hero: {
+    flexDirection: wide ? 'row-reverse' : 'column',
+    gap: wide ? 32 : 12,
+    marginHorizontal: gutter,
+    marginTop: 4,
+    marginBottom: 24,
+  },
+  heroPicture: wide ? { flex: 1.2, height: 280 } : { height: 210 },
+  heroWords: wide ? { flex: 1, justifyContent: 'center' } : {},
 }));
