@@ -3,7 +3,7 @@ import { configure, readVersion, scrub, tableNames } from '../sql/housekeeping';
 import { inTransaction } from '../sql/queuedDatabase';
 
 /** Raise it with any change to these tables, to packed rows or to folding: the cache is rebuilt. */
-export const CATALOGUE_VERSION = 1;
+export const CATALOGUE_VERSION = 2;
 
 const SHARED_TABLES = `
   CREATE TABLE generations (id INTEGER PRIMARY KEY AUTOINCREMENT);
@@ -20,9 +20,8 @@ export const listTables = (generation: number): string => `
     id INTEGER PRIMARY KEY, key TEXT, kind INTEGER, categories TEXT, seniority INTEGER, body TEXT
   );
   CREATE TABLE episodes_${generation} (show TEXT, body TEXT);
-  CREATE TABLE names_${generation} (
-    length INTEGER, item INTEGER, folded TEXT, PRIMARY KEY (length, item)
-  ) WITHOUT ROWID;
+  CREATE TABLE names_${generation} (place INTEGER PRIMARY KEY, folded TEXT);
+  CREATE TABLE name_pages_${generation} (last INTEGER PRIMARY KEY, lines TEXT);
   CREATE TABLE shelves_${generation} (
     id INTEGER PRIMARY KEY, kind INTEGER, category TEXT, name TEXT, rank INTEGER, size INTEGER
   );

@@ -1,7 +1,7 @@
 import type { ItemRow } from '@iptv-player/sources';
+import { stageNames } from '../cache/namePages';
 import { packEpisode, packItem, type PackedEpisode, type PackedItem } from '../cache/packing';
 import type { SqlDatabase } from '../model/database';
-import { foldText } from '../rules/foldText';
 import { insertRows } from '../sql/insertRows';
 
 export interface ItemBatch {
@@ -65,10 +65,7 @@ export async function insertBatch(
   { firstId, items, names, shows }: ItemBatch,
 ): Promise<void> {
   await insertRows(sql, `items_${generation} (id, key, kind, categories, body)`, items);
-  await sql.run(
-    `INSERT INTO names_${generation} SELECT length(value), ? + key, value FROM json_each(?)`,
-    [firstId, foldText(JSON.stringify(names))],
-  );
+  await stageNames(sql, generation, firstId, names);
   await insertRows(
     sql,
     `episodes_${generation}`,

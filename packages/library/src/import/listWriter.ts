@@ -6,6 +6,7 @@ import {
   type ListName,
   type ListWriter,
 } from '@iptv-player/sources';
+import { bindNamePages } from '../cache/namePages';
 import { KIND_NUMBERS } from '../cache/packing';
 import { listIndexes } from '../cache/schema';
 import {
@@ -105,6 +106,7 @@ export function createListWriter(
           await stage.step(sql => sql.exec(index));
         }
         await settleRepeats(stage);
+        await bindNamePages(stage.step, stage.generation);
         const shelves = await buildShelves(stage, named);
         for (const kind of ITEM_KINDS) {
           counts[kind] = shelves[KIND_NUMBERS[kind]]?.whole.size ?? 0;

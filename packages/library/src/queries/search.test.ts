@@ -74,6 +74,12 @@ test('a title is found among thousands of longer names and shorter near misses',
   expect(found.filter(name => name.startsWith('Nets'))).toEqual([]);
 });
 
+test('three letters are forgiven a typo only when nothing matches them', async () => {
+  const search = await searchIn(['Harbour', 'Kuzey Işıkları', 'CNN']);
+  expect(await search('har')).toEqual(['Harbour']);
+  expect(await search('cmn')).toEqual(['CNN']);
+});
+
 test('wildcards and quotes are plain text', async () => {
   const names = ['100% Hits', 'a_b', 'M*A*S*H', 'Who?', '[HD] One', "O'Hara", 'back\\slash'];
   const search = await searchIn(names);
@@ -82,6 +88,23 @@ test('wildcards and quotes are plain text', async () => {
   }
   expect(await search('   ')).toEqual([]);
   expect(await search('x '.repeat(5000))).toEqual([]);
+});
+
+test('odd names hide no others, and an id is not part of a name', async () => {
+  const search = await searchIn(['', 'a\0b', 'c\nd', 'e\tf', '😀 Kids', 'Channel 2']);
+  expect(await search('2')).toEqual(['Channel 2']);
+  expect(await search('c d')).toEqual(['c\nd']);
+  expect(await search('😀 kidz')).toEqual(['😀 Kids']);
+});
+
+test('any query gets an answer', async () => {
+  const search = await searchIn(['(a+)+$', 'Harbour']);
+  const queries = fc.string({ unit: fc.constantFrom(...'a(+)$[]\\^{}|.*? \n😀') });
+  await fc.assert(
+    fc.asyncProperty(queries, async query => Array.isArray(await search(query))),
+    { seed: 9, numRuns: 300 },
+  );
+  expect(await search('(a+)+$')).toEqual(['(a+)+$']);
 });
 
 test('hidden categories are left out, unless the item is in a visible one too', async () => {

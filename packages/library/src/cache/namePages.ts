@@ -1,0 +1,84 @@
+import type { SqlDatabase } from '../model/database';
+import { foldText } from '../rules/foldText';
+import type { Step } from './shelving';
+
+// Folded names are searched in pages of `name TAB item` lines, because finding text in one long
+// string is many times quicker than testing rows. The shortest names come first, so a search that
+// stops early has already seen the closest ones.
+
+const NAMES_IN_A_PAGE = 6000;
+/** Above any item's id. */
+const LENGTH_UNIT = 2 ** 24;
+
+export interface NamePage {
+  last: number;
+  lines: string;
+}
+
+/** Keeps the names of consecutive items, sorted by length, until `bindNamePages`. */
+export async function stageNames(
+  sql: SqlDatabase,
+  generation: number,
+  firstId: number,
+  names: string[],
+): Promise<void> {
+  await sql.run(
+    `INSERT INTO names_${generation}
+     SELECT length(value) * ${LENGTH_UNIT} + ? + key, value FROM json_each(?)`,
+    [firstId, foldText(JSON.stringify(names))],
+  );
+}
+
+export async function bindNamePages(step: Step, generation: number): Promise<void> {
+  const pages = `name_pages_${generation}`;
+  // `substr` ends a name at a zero character, where native code would end the whole page.
+  const bindNext = `
+    INSERT INTO ${pages}
+    SELECT max(place), group_concat(
+      replace(substr(folded, 1, length(folded)), char(10), ' ') || char(9) || (place % ${LENGTH_UNIT}),
+      char(10)
+    ) || char(10)
+    FROM (SELECT * FROM names_${generation} WHERE place > (SELECT coalesce(max(last), -1) FROM ${pages})
+          ORDER BY place LIMIT ${NAMES_IN_A_PAGE})
+    HAVING count(*) > 0`;
+  let added: number;
+  do {
+    added = await step(sql => sql.run(bindNext));
+  } while (added);
+  await step(sql => sql.exec(`DROP TABLE names_${generation}`));
+}
+
+/** The page that follows the one which ended at `last`, or the first one. */
+export async function readNamePage(
+  sql: SqlDatabase,
+  generation: number,
+  last = -1,
+): Promise<NamePage | undefined> {
+  const [page] = await sql.all<NamePage>(
+    `SELECT last, lines FROM name_pages_${generation} WHERE last > ? ORDER BY last LIMIT 1`,
+    [last],
+  );
+  return page;
+}
+
+/** The items whose name holds one of the clues and passes the test, shortest first. */
+export function findInPage(
+  { lines }: NamePage,
+  clues: string[],
+  test: (name: string) => boolean,
+): { item: number; name: string }[] {
+  const found = new Map<number, { item: number; name: string }>();
+  for (const clue of clues) {
+    for (let at = lines.indexOf(clue); at >= 0;) {
+      const start = lines.lastIndexOf('\n', at) + 1;
+      const end = lines.indexOf('\n', at);
+      const tab = lines.lastIndexOf('\t', end);
+      const name = lines.slice(start, tab);
+      if (test(name)) {
+        found.set(start, { item: Number(lines.slice(tab + 1, end)), name });
+      }
+      at = lines.indexOf(clue, end);
+    }
+  }
+  return Array.from(found.values()).sort((a, b) => a.name.length - b.name.length);
+}
