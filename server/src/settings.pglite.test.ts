@@ -1,0 +1,50 @@
+import { readFile, rename, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { optionsFromEnvironment } from './environment';
+import { startServer } from './startServer';
+import { spawnServer } from './testing/command';
+import { createStorage, useRunning } from './testing/harness';
+
+const storage = useRunning(createStorage);
+
+test('the embedded database makes its key once, and is opened by one process at a time', async () => {
+  const { folder, database } = storage();
+  const keyFile = join(folder, 'encryption.key');
+  const server = await startServer({ database });
+  await expect(spawnServer(['--data', folder])).rejects.toThrow('is in use by process');
+  await server.close();
+  expect((await stat(keyFile)).mode & 0o777).toBe(0o600);
+
+  await rename(keyFile, `${keyFile}.moved`);
+  await expect(startServer({ database })).rejects.toThrow('encryption.key is missing');
+  const encryptionKey = await readFile(`${keyFile}.moved`, 'utf8');
+  await (await startServer({ database, encryptionKey })).close();
+});
+
+test.each([
+  [{ database: 'memory', host: '192.0.2.1' }, 'loopback only'],
+  [{ database: { url: 'postgres://127.0.0.1:1/none' } }, 'ENCRYPTION_KEY must be set'],
+  [{ database: 'memory', encryptionKey: 'short' }, '32 bytes in base64'],
+])('%j does not start', async (options, message) => {
+  await expect(startServer(options)).rejects.toThrow(message);
+});
+
+test.each([
+  [{ GOOGLE_CLIENT_ID: 'id' }, 'Set GOOGLE_CLIENT_SECRET.'],
+  [{ SMTP_URL: 'mail.example', MAIL_FROM: 'a@example.com' }, 'SMTP_URL must be'],
+  [{ PUBLIC_URL: 'player.example' }, 'PUBLIC_URL must be'],
+  [{ FCM_SERVICE_ACCOUNT_FILE: 'missing.json' }, 'FCM_SERVICE_ACCOUNT_FILE must be'],
+  [{ LIMIT_EVENTS_PER_DAY: 'many' }, 'LIMIT_EVENTS_PER_DAY must be'],
+])('the setting %j is refused by name', (env, message) => {
+  expect(() => optionsFromEnvironment(env, 'data')).toThrow(message);
+});
+
+test('settings come from the environment, and an empty one counts as unset', () => {
+  const env = { DATABASE_URL: '', SMTP_URL: '', LIMIT_CODES_PER_HOUR_PER_EMAIL: '3' };
+  const google = { GOOGLE_CLIENT_ID: 'id', GOOGLE_CLIENT_SECRET: 'secret' };
+  expect(optionsFromEnvironment({ ...env, ...google }, 'data')).toEqual({
+    database: { dataDir: 'data' },
+    google: { clientId: 'id', clientSecret: 'secret' },
+    limits: { codesPerHourPerEmail: 3 },
+  });
+});

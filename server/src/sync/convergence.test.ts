@@ -1,0 +1,151 @@
+import fc from 'fast-check';
+import { newEmail } from '../testing';
+import { panel, useServer } from '../testing/harness';
+import { createSyncedDevice } from '../testing/syncedDevice';
+import type { SyncedDevice } from '../testing/syncedDevice';
+import { DAY, HOUR } from '../time';
+
+const server = useServer();
+
+const ACTIONS = {
+  addSource: 1,
+  changePassword: 2,
+  removeSource: 1,
+  favourite: 4,
+  unfavourite: 4,
+  watch: 4,
+  hide: 3,
+  subtitle: 2,
+  prefer: 2,
+  sync: 8,
+  push: 4,
+  offline: 2,
+  losesReplies: 3,
+  online: 4,
+  repeat: 3,
+  restart: 1,
+};
+
+const step = fc.record({
+  device: fc.nat(2),
+  action: fc.constantFrom(
+    ...Object.entries(ACTIONS).flatMap(([name, weight]) => Array(weight).fill(name)),
+  ),
+  pick: fc.nat(99),
+  item: fc.constantFrom('a', 'b'),
+  flag: fc.boolean(),
+});
+const skew = fc.constantFrom(0, 4000, -4000, 3 * HOUR, -3 * HOUR, 400 * DAY, -15_000 * DAY);
+
+/** Everything that syncs, as `source/what` and its value. */
+const stateOf = async ({ query, keychain }: SyncedDevice) => {
+  const rows = await query<{ name: string; value: unknown }>(
+    `SELECT id || '/name' AS name, name AS value FROM sources
+     UNION ALL SELECT source_id || '/favourite ' || item_key, title FROM list_entries
+     UNION ALL SELECT source_id || '/progress ' || item_key, position_sec FROM progress
+     UNION ALL SELECT source_id || '/hidden ' || category_id, 1 FROM hidden_categories
+     UNION ALL SELECT source_id || '/subtitle ' || item_key, label FROM subtitle_choices
+     UNION ALL SELECT '/' || name, value ->> '$' FROM preferences`,
+  );
+  return Object.fromEntries([
+    ...rows.map(({ name, value }) => [name, value]),
+    ...[...keychain].map(([id, connection]) => [`${id}/connection`, connection]),
+  ]);
+};
+
+const whenOnline = (call: Promise<void>) =>
+  call.catch(error => expect(error.message).toBe('offline'));
+
+// The expected state is worked out apart from the code under test: by true time, the last edit of
+// each thing stands, and nothing is left of a source that any device deleted.
+test('three devices converge on the latest edits, lose none and resurrect nothing', async () => {
+  const steps = fc.array(step, { minLength: 40, maxLength: 90, size: 'max' });
+  const property = fc.asyncProperty(fc.tuple(skew, skew, skew), steps, async (skews, script) => {
+    const email = newEmail();
+    const devices: SyncedDevice[] = [];
+    for (const offset of skews) {
+      devices.push(await createSyncedDevice(server, { skew: offset }));
+      await devices.at(-1).signIn(email);
+    }
+    const expected = new Map<string, unknown>();
+    const deleted = new Set<string>();
+    const settle = async () => {
+      for (const device of [...devices, ...devices]) {
+        device.network = 'online';
+        await device.sync.sync();
+      }
+    };
+    const save = async (device: SyncedDevice, id: string, mark: string) => {
+      await device.saveSource(id, panel(mark), mark);
+      expected.set(`${id}/name`, mark).set(`${id}/connection`, panel(mark));
+    };
+    await save(devices[0], 'first', 'start');
+    await save(devices[1], 'second', 'start');
+    await settle();
+    const everHeld = devices.map(() => new Map<string, boolean>());
+
+    for (const [index, { device: at, action, pick, item, flag }] of script.entries()) {
+      server.time += 1000;
+      const device = devices[at];
+      const { library } = device;
+      const mark = `edit ${index}`;
+      const held = await device.sourceIds();
+      const sourceId = held[pick % held.length];
+
+      if (action === 'addSource') {
+        await save(device, `source${index}`, mark);
+      } else if (action === 'prefer') {
+        await library.preferences.change({ audioLanguage: mark });
+        expected.set('/audioLanguage', mark);
+      } else if (action === 'sync' || action === 'push') {
+        await whenOnline(device.sync[action]());
+      } else if (action === 'offline' || action === 'losesReplies' || action === 'online') {
+        device.network = action;
+      } else if (action === 'restart') {
+        await device.start();
+      } else if (action === 'repeat') {
+        const old = device.pushes[pick % device.pushes.length];
+        await (old && device.api.pushChanges(old));
+      } else if (sourceId === undefined) {
+        continue;
+      } else if (action === 'changePassword') {
+        await save(device, sourceId, mark);
+      } else if (action === 'removeSource') {
+        await device.removeSource(sourceId);
+        deleted.add(sourceId);
+      } else if (action === 'favourite') {
+        await device.favourite(sourceId, item, mark);
+        expected.set(`${sourceId}/favourite ${item}`, mark);
+      } else if (action === 'unfavourite' && (await device.favourites(sourceId)).includes(item)) {
+        await library.lists.remove('favourite', { sourceId, key: item });
+        expected.set(`${sourceId}/favourite ${item}`, undefined);
+      } else if (action === 'watch') {
+        await device.watch(sourceId, item, index);
+        expected.set(`${sourceId}/progress ${item}`, index);
+      } else if (action === 'hide') {
+        await library.hidden.set([{ sourceId, kind: 'live', id: item }], flag);
+        expected.set(`${sourceId}/hidden ${item}`, flag ? 1 : undefined);
+      } else if (action === 'subtitle') {
+        const choice = flag ? { label: mark, onlineId: null, text: null, delayMs: 0 } : null;
+        await library.subtitles.set({ sourceId, key: item, episodeKey: null }, choice);
+        expected.set(`${sourceId}/subtitle ${item}`, choice?.label);
+      }
+
+      // Not even for a moment does a source come back to a device that it has left.
+      const now = await device.sourceIds();
+      expect(now.filter(id => everHeld[at].get(id) === false)).toEqual([]);
+      held.forEach(id => everHeld[at].set(id, now.includes(id)));
+    }
+
+    await settle();
+    const newcomer = await createSyncedDevice(server);
+    await newcomer.signIn(email);
+    await newcomer.sync.sync();
+    const alive = [...expected].filter(([name]) => !deleted.has(name.split('/')[0]));
+    for (const device of [...devices, newcomer]) {
+      expect(await stateOf(device)).toEqual(Object.fromEntries(alive));
+      expect(await device.sync.unsentCount()).toBe(0);
+    }
+  });
+  await fc.assert(property, { seed: 8, numRuns: 25, endOnFailure: true });
+});

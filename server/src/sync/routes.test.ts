@@ -1,0 +1,114 @@
+import { eq } from 'drizzle-orm';
+import { records as recordRows, users } from '../db/schema';
+import { clientOf } from '../testing';
+import { outcome, panel, progressRecord, sourceRecord, times, useServer } from '../testing/harness';
+import { DAY } from '../time';
+
+const server = useServer(() => ({ onDisk: true, limits: { recordsPerAccount: 500 } }));
+
+const account = async () => {
+  const session = await server.signIn();
+  const push = async (...records) => (await session.api.pushChanges({ records })).winners;
+  const all = async () => (await session.api.pullChanges({ since: 0 })).records;
+  return { ...session, push, all };
+};
+const tombstone = (updatedAt: number) => ({ ...sourceRecord('home', updatedAt), value: null });
+
+test('the latest write wins, and the loser is told the winner', async () => {
+  const { push, all } = await account();
+  const newer = progressRecord('a', 300, 2000);
+  expect(await push(newer)).toEqual([]);
+  expect(await push(progressRecord('a', 100, 1000))).toEqual([newer]);
+  expect(await push(progressRecord('a', 200, 2000))).toEqual([newer]);
+  expect(await all()).toEqual([newer]);
+});
+
+test("a future time becomes the server's, so the next write still wins", async () => {
+  const { push, all } = await account();
+  await push(progressRecord('a', 1, server.time + 365 * DAY));
+  expect(await all()).toEqual([progressRecord('a', 1, server.time)]);
+  server.time += 1;
+  expect(await push(progressRecord('a', 2, server.time))).toEqual([]);
+});
+
+test('deleting a source takes its children, and beats every later write', async () => {
+  const { push, all } = await account();
+  const other = progressRecord('a', 1, 10, 'other');
+  await push(sourceRecord('home', 50), progressRecord('a', 1, 50), other);
+  await push(progressRecord('b', 1, 60), tombstone(5));
+  expect(await push(sourceRecord('home', 99), progressRecord('a', 2, 99))).toEqual([tombstone(51)]);
+  expect(await all()).toEqual([other, tombstone(51)]);
+});
+
+test("a device that lost a source's secrets does not erase the account's", async () => {
+  const { push, all } = await account();
+  await push(sourceRecord('home', 1, panel('kept')));
+  await push(sourceRecord('home', 2, null));
+  expect(await all()).toEqual([sourceRecord('home', 2, panel('kept'))]);
+});
+
+test("a provider's keys and titles come back whatever they hold", async () => {
+  const { push, all } = await account();
+  const keys = ['IŞIK 📺', 'a\0b', '\ud83d', `"'\\{},NULL`, '界'.repeat(2048)];
+  const records = keys.map(key => progressRecord(key, 1, 1));
+  await push(...records);
+  expect(await all()).toEqual(records);
+});
+
+test('a reader that follows the cursor misses none of many writes at once', async () => {
+  const { api, push } = await account();
+  const seen = new Set();
+  let since = 0;
+  const catchUp = async () => {
+    for (let more = true; more;) {
+      const page = await api.pullChanges({ since });
+      page.records.forEach(({ itemKey }) => seen.add(itemKey));
+      ({ cursor: since, more } = page);
+    }
+  };
+  let writing = true;
+  const writers = times(5, async writer => {
+    for (let round = 0; round < 30; round++) {
+      await push(...times(3, item => progressRecord(`${writer}.${round}.${item}`, 1, 1)));
+    }
+  });
+  const done = Promise.all(writers).finally(() => (writing = false));
+  while (writing) {
+    await catchUp();
+  }
+  await done;
+  await catchUp();
+  expect(seen.size).toBe(450);
+
+  seen.clear();
+  since = 0;
+  await catchUp();
+  expect(seen.size).toBe(450);
+});
+
+test('a full account takes changes and deletions, but nothing new', async () => {
+  const { push } = await account();
+  for (let batch = 0; batch < 5; batch++) {
+    await push(...times(100, item => progressRecord(`${batch}.${item}`, 1, 1)));
+  }
+  const fresh = progressRecord('new', 1, 1, 'other');
+  expect(await outcome(push(fresh))).toBe('account_full');
+  expect(await push(progressRecord('0.0', 2, 2))).toEqual([]);
+  await push(tombstone(3));
+  expect(await push(fresh)).toEqual([]);
+});
+
+test('after an older backup is restored, a cursor from before still sees new writes', async () => {
+  const { push, api, user, token } = await account();
+  await push(...times(50, item => progressRecord(`${item}`, 1, 1)));
+  const { cursor: since } = await api.pullChanges({ since: 0 });
+  await server.whileStopped(async db => {
+    await db.delete(recordRows).where(eq(recordRows.userId, user.id));
+    await db.update(users).set({ revision: 0 }).where(eq(users.id, user.id));
+  });
+  server.time += 1000;
+  const restored = clientOf(server.url, token);
+  const records = [progressRecord('after', 1, 1)];
+  await restored.pushChanges({ records });
+  expect((await restored.pullChanges({ since })).records).toEqual(records);
+});
