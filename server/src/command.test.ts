@@ -1,9 +1,9 @@
 import { newKey } from './security/key';
 import { clientOf, signInByEmail } from './testing';
 import { runCommand, spawnServer } from './testing/command';
-import { createStorage, progressRecord, times, useRunning } from './testing/harness';
+import { createStorage, progressRecord, times, runForTests } from './testing/harness';
 
-const storage = useRunning(createStorage);
+const storage = runForTests(createStorage);
 const started = [];
 afterEach(() => Promise.all(started.splice(0).map(server => server.stop('SIGKILL'))));
 

@@ -1,12 +1,19 @@
 import pg from 'pg';
 import { startServer } from './startServer';
 import { clientOf, newDevice, newEmail, signInByEmail, startMailbox } from './testing';
-import { FILM, createStorage, outcome, progressRecord, times, useRunning } from './testing/harness';
+import {
+  FILM,
+  createStorage,
+  outcome,
+  progressRecord,
+  times,
+  runForTests,
+} from './testing/harness';
 
-const mailbox = useRunning(startMailbox);
+const mailbox = runForTests(startMailbox);
 
 // They start together, so they also race to migrate the empty database.
-const cluster = useRunning(async () => {
+const cluster = runForTests(async () => {
   const storage = await createStorage();
   const { database, encryptionKey } = storage;
   const servers = await Promise.all(

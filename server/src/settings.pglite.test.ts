@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { optionsFromEnvironment } from './environment';
 import { startServer } from './startServer';
 import { spawnServer } from './testing/command';
-import { createStorage, useRunning } from './testing/harness';
+import { createStorage, runForTests } from './testing/harness';
 
-const storage = useRunning(createStorage);
+const storage = runForTests(createStorage);
 
 test('the embedded database makes its key once, and is opened by one process at a time', async () => {
   const { folder, database } = storage();

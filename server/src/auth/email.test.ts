@@ -1,13 +1,13 @@
 import { smtpMailer } from './mailer';
 import { SESSION_IDLE_MS } from './sessions';
 import { clientOf, newDevice, newEmail, signInByEmail, startMailbox } from '../testing';
-import { outcome, refusal, times, useRunning, useServer } from '../testing/harness';
+import { outcome, refusal, times, runForTests, serveForTests } from '../testing/harness';
 import { serveOnLoopback } from '../testing/loopback';
 import { HOUR, MINUTE } from '../time';
 
-const mailbox = useRunning(startMailbox);
+const mailbox = runForTests(startMailbox);
 let brokenSmtp: string | null = null;
-const server = useServer(() => ({
+const server = serveForTests(() => ({
   mailer: mail => (brokenSmtp ? smtpMailer(brokenSmtp, 'a@example.com') : mailbox().mailer)(mail),
 }));
 

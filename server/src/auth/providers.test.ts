@@ -1,11 +1,11 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { sha256 } from '../security/vault';
 import { clientOf, newDevice, newEmail, startIssuer } from '../testing';
-import { outcome, refusal, times, useRunning, useServer } from '../testing/harness';
+import { outcome, refusal, times, runForTests, serveForTests } from '../testing/harness';
 import { CLIENTS, visitIssuer } from '../testing/issuer';
 
-const issuer = useRunning(startIssuer);
-const server = useServer(() => issuer().options);
+const issuer = runForTests(startIssuer);
+const server = serveForTests(() => issuer().options);
 const VERIFIER = 'v'.repeat(43);
 
 const person = (email = newEmail(), verified = true) => ({

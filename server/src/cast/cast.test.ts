@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CAST_WAIT_MS, TV_ONLINE_MS } from '@iptv-player/contract';
 import { startPushService } from '../testing';
-import { FILM, outcome, useRunning, useServer } from '../testing/harness';
+import { FILM, outcome, runForTests, serveForTests } from '../testing/harness';
 
-const pushService = useRunning(startPushService);
-const server = useServer(() => ({ push: pushService().options }));
+const pushService = runForTests(startPushService);
+const server = serveForTests(() => ({ push: pushService().options }));
 
 const livingRoom = async () => {
   const phone = await server.signIn();

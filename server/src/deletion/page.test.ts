@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { newDevice, newEmail, startIssuer } from '../testing';
-import { outcome, useRunning, useServer } from '../testing/harness';
+import { outcome, runForTests, serveForTests } from '../testing/harness';
 import { visitIssuer } from '../testing/issuer';
 import { MINUTE } from '../time';
 
-const issuer = useRunning(startIssuer);
-const server = useServer(() => issuer().options);
+const issuer = runForTests(startIssuer);
+const server = serveForTests(() => issuer().options);
 
 const open = async (query = '', headers = {}) =>
   (await fetch(`${server.url}/delete-account${query}`, { headers })).text();

@@ -1,9 +1,9 @@
 import { PAIRING_LIFETIME_MS } from '@iptv-player/contract';
 import { clientOf, newDevice, newEmail, signInByEmail } from '../testing';
-import { outcome, refusal, times, useServer } from '../testing/harness';
+import { outcome, refusal, times, serveForTests } from '../testing/harness';
 import { MINUTE } from '../time';
 
-const server = useServer();
+const server = serveForTests();
 
 const accountWith = async (count: number) => {
   const email = newEmail();

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { ENDPOINTS, splitRoute } from '@iptv-player/contract';
 import { newDevice } from '../testing';
-import { APP, outcome, progressRecord, refusal, times, useServer } from '../testing/harness';
+import { APP, outcome, progressRecord, refusal, times, serveForTests } from '../testing/harness';
 
 const BUNDLE = `_expo/static/js/web/index-${'a'.repeat(32)}.js`;
 const FONT = `assets/@fonts/Outfit_400Regular.${'b'.repeat(32)}.ttf`;
@@ -13,7 +13,7 @@ const write = async (path: string, content: string | Buffer = '') => {
   await writeFile(join(server.folder, path), content);
 };
 
-const server = useServer(async folder => {
+const server = serveForTests(async folder => {
   await write('web/index.html', '<title>The app</title>');
   await write(`web/${BUNDLE}`, 'start()');
   await write(`web/${FONT}`, 'font');

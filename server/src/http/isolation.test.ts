@@ -10,13 +10,13 @@ import {
   progressRecord,
   refusal,
   sourceRecord,
-  useRunning,
-  useServer,
+  runForTests,
+  serveForTests,
 } from '../testing/harness';
 import { visitIssuer } from '../testing/issuer';
 
-const issuer = useRunning(startIssuer);
-const server = useServer(() => issuer().options);
+const issuer = runForTests(startIssuer);
+const server = serveForTests(() => issuer().options);
 
 /** A user with something of every kind, and another who is given all of their ids. */
 const setUp = async () => {

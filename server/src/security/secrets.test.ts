@@ -9,15 +9,15 @@ import {
   progressRecord,
   refusal,
   sourceRecord,
-  useRunning,
-  useServer,
+  runForTests,
+  serveForTests,
 } from '../testing/harness';
 import { DAY } from '../time';
 import { newKey } from './key';
 import { createVault } from './vault';
 
-const issuer = useRunning(startIssuer);
-const server = useServer(() => ({ ...issuer().options, onDisk: true }));
+const issuer = runForTests(startIssuer);
+const server = serveForTests(() => ({ ...issuer().options, onDisk: true }));
 
 const PLAYLIST = {
   type: 'm3u',

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { newEmail } from '../testing';
-import { panel, useServer } from '../testing/harness';
+import { panel, serveForTests } from '../testing/harness';
 import { createSyncedDevice } from '../testing/syncedDevice';
 import type { SyncedDevice } from '../testing/syncedDevice';
 import { DAY, HOUR } from '../time';
 
-const server = useServer();
+const server = serveForTests();
 
 const ACTIONS = {
   addSource: 1,

@@ -1,10 +1,10 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { panel, times, useServer } from '../testing/harness';
+import { panel, times, serveForTests } from '../testing/harness';
 import { createSyncedDevice } from '../testing/syncedDevice';
 import { DAY } from '../time';
 
-const server = useServer();
+const server = serveForTests();
 const later = () => (server.time += 1000);
 const FILM = { sourceId: 'home', key: 'film', episodeKey: null };
 

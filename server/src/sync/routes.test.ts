@@ -1,10 +1,17 @@
 import { eq } from 'drizzle-orm';
 import { records as recordRows, users } from '../db/schema';
 import { clientOf } from '../testing';
-import { outcome, panel, progressRecord, sourceRecord, times, useServer } from '../testing/harness';
+import {
+  outcome,
+  panel,
+  progressRecord,
+  sourceRecord,
+  times,
+  serveForTests,
+} from '../testing/harness';
 import { DAY } from '../time';
 
-const server = useServer(() => ({ onDisk: true, limits: { recordsPerAccount: 500 } }));
+const server = serveForTests(() => ({ onDisk: true, limits: { recordsPerAccount: 500 } }));
 
 const account = async () => {
   const session = await server.signIn();

@@ -22,7 +22,7 @@ declare const TEST_ENGINE: 'pglite' | 'postgres';
 export const NOON = Date.UTC(2027, 0, 6, 12);
 
 /** Starts something before this file's tests and closes it after them. Read it inside a test. */
-export const useRunning = <Thing extends { close(): unknown }>(start: () => Promise<Thing>) => {
+export const runForTests = <Thing extends { close(): unknown }>(start: () => Promise<Thing>) => {
   let thing: Thing;
   beforeAll(async () => {
     thing = await start();
@@ -55,7 +55,7 @@ const rowsOf = async (db: Database, query: string) =>
 type Settings = Partial<ServerOptions> & { onDisk?: boolean };
 
 /** A server for this file, with a clock that tests move, and its mail and log kept in arrays. */
-export const useServer = (
+export const serveForTests = (
   settings: (folder: string) => Settings | Promise<Settings> = () => ({}),
 ) => {
   let storage: Awaited<ReturnType<typeof createStorage>>;
@@ -122,7 +122,7 @@ export const useServer = (
   return server;
 };
 
-export type TestServer = ReturnType<typeof useServer>;
+export type TestServer = ReturnType<typeof serveForTests>;
 
 /** The refusal that a call ends in, as its reply had it. */
 export const refusal = (call: Promise<unknown>) =>
