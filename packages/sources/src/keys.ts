@@ -6,7 +6,7 @@ const withoutHash = (text: string): string => swap(text, '#', '%23');
 
 /** Keys are shared between devices and outlive refreshes, so their form must never change. */
 export const keyForId = (kind: ItemKind | 'episode', id: string): string =>
-  `${kind}:${withoutHash(id)}`;
+  kind + ':' + (id.indexOf('#') < 0 ? id : withoutHash(id));
 
 export const idInKey = (key: string): string => swap(key.slice(key.indexOf(':') + 1), '%23', '#');
 

@@ -9,6 +9,9 @@ const PASSWORD_KEYS = ['password', 'pass', 'pwd', 'p'];
 const PUBLIC_KEYS = ['type', 'output', ...USERNAME_KEYS, ...PASSWORD_KEYS];
 /** Shorter text turns up in addresses by chance, so it is cut only where a login belongs. */
 const DISTINCTIVE_LENGTH = 8;
+const SECRET_MARK = /pass|token|key|auth|secret|sig|hash|code|mac/;
+/** Long, with digits among its letters: not a word or a folder that a logo might share. */
+const TOKEN = /^(?=.{12})(?=.*\d[a-z-]+\d)/i;
 
 type Login = [username: string, password: string];
 
@@ -22,7 +25,7 @@ function loginIn(address: string | null): Login | null {
   if (first(PASSWORD_KEYS)) {
     return [first(USERNAME_KEYS), first(PASSWORD_KEYS)];
   }
-  const inPath = /\/(?:playlist|get|m3u|xmltv)\/([^/]+)\/([^/]+)\/[^/]+$/.exec(link.path);
+  const inPath = /\/(?:playlist|get|m3u|xmltv)\/([^/]+)\/([^/]+)\/(?:m3u|xml)\w*$/.exec(link.path);
   const escaped = link.userInfo ? splitOnce(link.userInfo, ':') : inPath?.slice(1);
   return escaped?.[1] ? [unescapePart(escaped[0] ?? ''), unescapePart(escaped[1])] : null;
 }
@@ -87,8 +90,7 @@ export function createRedactor(connection: Connection): Redactor {
     }
   }
   parts.forEach((value, mark) => {
-    const looksLikeToken = !mark.startsWith('</') || /\d[a-z]+\d|^\d+$/i.test(value);
-    if (mark !== USERNAME && value.length >= DISTINCTIVE_LENGTH && looksLikeToken) {
+    if (value.length >= DISTINCTIVE_LENGTH && (SECRET_MARK.test(mark) || TOKEN.test(value))) {
       if (value !== password) {
         watch(value);
       }
@@ -105,13 +107,14 @@ export function createRedactor(connection: Connection): Redactor {
     }
     return text;
   };
-  const markOf = (escaped: string) =>
-    Array.from(parts).find(([, value]) => value === unescapePart(escaped))?.[0];
+  // The likeliest mark comes first, since a username and a password can be the same word.
+  const markOf = (escaped: string, likeliest: string) =>
+    [likeliest, ...parts.keys()].find(mark => parts.get(mark) === unescapePart(escaped));
 
   return {
     cut,
     marksFor(username, secret) {
-      const marks = [markOf(username), markOf(secret)];
+      const marks = [markOf(username, USERNAME), markOf(secret, PASSWORD)];
       return marks.every(Boolean) ? marks.join('/') : null;
     },
     unlessSecret: text => (cut(text) === text ? text : null),

@@ -36,7 +36,10 @@ function judge({ session, findings }: CheckContext, reply: Reply): void {
   if (isBinary && !reply.packing && MEDIA_TYPE.test(reply.header('content-type') ?? '')) {
     throw new SourceFailure('single_stream');
   }
-  if (head.trim() && (isBinary || /^\s*[<{]/.test(head) || !ADDRESS_LINE.test(head))) {
+  if (
+    head.trim() &&
+    (reply.packing || isBinary || /^\s*[<{]/.test(head) || !ADDRESS_LINE.test(head))
+  ) {
     throw new SourceFailure('malformed_playlist');
   }
 }

@@ -23,7 +23,7 @@ interface Folder {
   isDoubtful: boolean;
 }
 
-const PANEL_FOLDER = /^(https?:\/\/[^/]+(?:.*\/(live|movie|series))?\/)([^/]+)\/([^/]+)\/$/;
+const PANEL_FOLDER = /^(https?:\/\/[^/]+(?:(?:\/.*)?\/(live|movie|series))?\/)([^/]+)\/([^/]+)\/$/;
 const FOLDER_SIGNS: [string, KindSign][] = [
   ['/live/', 'live'],
   ['/series/', 'series'],
@@ -64,8 +64,9 @@ export function createAddressReader(redactor: Redactor): (address: string) => En
     const query = address.indexOf('?');
     const pathEnd = query < 0 ? address.length : query;
     const fileStart = address.lastIndexOf('/', pathEnd) + 1;
-    if (fileStart !== folder.text.length || !address.startsWith(folder.text)) {
-      folder = readFolder(address.slice(0, fileStart), redactor);
+    const folderText = address.slice(0, fileStart);
+    if (folderText !== folder.text) {
+      folder = readFolder(folderText, redactor);
     }
     const file = address.slice(fileStart, pathEnd);
     const dot = file.lastIndexOf('.');

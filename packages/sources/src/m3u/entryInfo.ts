@@ -1,7 +1,7 @@
 import { remembering } from '../text/strings';
 import { scanAttributes } from './attributes';
 
-/** What an `#EXTINF` line says. Absent values are empty. */
+/** What an `#EXTINF` line says. Absent values are empty, and only the name is trimmed. */
 export interface EntryInfo {
   name: string;
   guideId: string;
@@ -14,8 +14,10 @@ export interface EntryInfo {
   isUnfinished: boolean;
 }
 
+const MOST_PLAIN_PARTS = 128;
 const TAG = /^#EXTINF\s*:?\s*[-+]?[\d.]*/i;
-const PLAIN_LEAD = /^(?:#EXTINF: ?-?[\d.]*)? *([A-Za-z][\w-]*)=$/;
+/** The text before a double-quoted value: any unquoted attributes, then that value's name. */
+const LEAD = /^(?:#EXTINF: ?-?[\d.]*)?((?: +[\w-]+=[^\s,'=]+){1,8} | ?) ?([A-Za-z][\w-]*)=$/;
 
 export const blankInfo = (): EntryInfo => ({
   name: '',
@@ -37,29 +39,52 @@ function note(info: EntryInfo, name: string, value: string): void {
   } else if (name === 'group-title') {
     info.group = value;
   } else {
-    (info.others ??= new Map()).set(name, value);
+    (info.others ??= new Map()).set(name, value.trim());
   }
 }
 
-const nameInLead = remembering(lead => PLAIN_LEAD.exec(lead)?.[1]?.toLowerCase() ?? '');
+// The lead and name last seen at each place in a line: most lines repeat the one before.
+const lastLeads = new Array<string | null>(MOST_PLAIN_PARTS).fill(null);
+const lastNames = new Array<string>(MOST_PLAIN_PARTS).fill('');
+const nameInLead = remembering(lead => {
+  const [, unquoted, name] = LEAD.exec(lead) ?? [];
+  return name && !unquoted?.trim() ? name.toLowerCase() : '';
+});
 
-/** The usual line, whose values are all in double quotes, taken apart by one native split. */
+/** Notes a lead's unquoted attributes, and returns the name it ends with. */
+function readMixedLead(info: EntryInfo, lead: string): string {
+  const [, unquoted = '', name = ''] = LEAD.exec(lead) ?? [];
+  for (const pair of unquoted.split(' ')) {
+    const at = pair.indexOf('=');
+    if (at > 0) {
+      note(info, pair.slice(0, at).toLowerCase(), pair.slice(at + 1));
+    }
+  }
+  return name.toLowerCase();
+}
+
+/** The usual line, whose values are in double quotes, taken apart by one native split. */
 function readPlainLine(line: string): EntryInfo | null {
   const parts = line.split('"');
   const last = parts.length - 1;
   const title = parts[last] as string;
-  if (last % 2 || title[0] !== ',') {
+  if (last % 2 || last > MOST_PLAIN_PARTS || title[0] !== ',') {
     return null;
   }
   const info = blankInfo();
   for (let index = 0; index < last; index += 2) {
-    const name = nameInLead(parts[index] as string);
+    const lead = parts[index] as string;
+    if (lead !== lastLeads[index]) {
+      lastLeads[index] = lead;
+      lastNames[index] = nameInLead(lead);
+    }
+    const name = lastNames[index] || readMixedLead(info, lead);
     if (!name) {
       return null;
     }
     const value = parts[index + 1];
     if (value) {
-      note(info, name, value.trim());
+      note(info, name, value);
     }
   }
   info.name = title.slice(1).trim();

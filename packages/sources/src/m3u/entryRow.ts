@@ -5,7 +5,7 @@ import { withoutMarks, type Redactor } from '../address/secrets';
 import { keyForId, keyForName } from '../keys';
 import { LIMITS } from '../limits';
 import type { EpisodePlace, ItemKind, ItemRow } from '../model/rows';
-import { clip, yearInTitle } from '../text/strings';
+import { clip, rememberingLast, yearInTitle } from '../text/strings';
 import type { Directives } from './directives';
 import { createAddressReader, type KindSign } from './entryAddress';
 import { withHeader, withHeaderList, type EntryHeaders } from './entryHeaders';
@@ -24,12 +24,13 @@ const TYPE_SIGNS: [RegExp, KindSign][] = [
 
 /** `tvg-shift` is in hours, signed and fractional. Null when it is absent or senseless. */
 export function shiftMinutes(hours: string | undefined): number | null {
-  const shift = Number.parseFloat(hours?.replace(',', '.') ?? '');
+  const shift = hours ? Number.parseFloat(hours.replace(',', '.')) : NaN;
   return Math.abs(shift) <= 24 ? Math.round(shift * 60) : null;
 }
 
 function statedSign(others: Map<string, string>): KindSign | null {
-  if (/^(?:true|1|yes)$/i.test(others.get('radio') ?? '')) {
+  const radio = others.get('radio')?.toLowerCase();
+  if (radio === 'true' || radio === '1' || radio === 'yes') {
     return 'radio';
   }
   const type = others.get('tvg-type');
@@ -41,7 +42,8 @@ function statedSign(others: Map<string, string>): KindSign | null {
   return typed || (isMedia ? 'onDemand' : null);
 }
 
-function groupsIn(title: string): string[] {
+function groupsIn(typed: string): string[] {
+  const title = typed.trim();
   if (title.indexOf(';') < 0) {
     return title ? [clip(title, LIMITS.nameLength)] : [];
   }
@@ -55,6 +57,13 @@ function nameFromAddress(address: string): string {
   return unescapePart(withoutMarks(last)) || '…';
 }
 
+const shortText = (text: string): string | null =>
+  (text && clip(text.trim(), LIMITS.nameLength)) || null;
+
+/** What tells entries of one name apart: "S01E01" alone is an episode of every show. */
+const keyHint = (name: string, info: EntryInfo, episode: EpisodePlace | null): string =>
+  episode && !name.startsWith(episode.showName) ? episode.showName : info.guideId.trim();
+
 export type BuildRow = (
   info: EntryInfo,
   directives: Directives,
@@ -65,12 +74,16 @@ export type BuildRow = (
 export function createRowBuilder(base: string, redactor: Redactor): BuildRow {
   const readAddress = createAddressReader(redactor);
   const findMark = createMarkFinder();
+  const groupsOf = rememberingLast(groupsIn);
+  const pictureOf = rememberingLast(logo => pictureAddress(logo.trim(), base, redactor));
+  const showKeyOf = rememberingLast(name => keyForName('series', name));
 
   function headersOf(info: EntryInfo, own: EntryHeaders | null, piped: string) {
-    const stated = HEADER_ATTRIBUTES.reduce<EntryHeaders | null>((all, name) => {
+    let stated: EntryHeaders | null = null;
+    for (const name of info.others ? HEADER_ATTRIBUTES : []) {
       const value = info.others?.get(name);
-      return value ? withHeader(all, name, value) : all;
-    }, null);
+      stated = value ? withHeader(stated, name, value) : stated;
+    }
     const merged = stated ? { ...stated, ...own } : own;
     const headers = piped ? withHeaderList(merged, piped) : merged;
     return (
@@ -84,9 +97,9 @@ export function createRowBuilder(base: string, redactor: Redactor): BuildRow {
     if (!mark && !isEpisode) {
       return null;
     }
-    const showName = mark ? mark.show || clip(info.group, LIMITS.nameLength) || name : name;
+    const showName = mark ? mark.show || groupsOf(info.group)[0] || name : name;
     return {
-      showKey: keyForName('series', showName),
+      showKey: showKeyOf(showName),
       showName,
       season: mark ? mark.season : 1,
       number: mark ? mark.number : 1,
@@ -97,8 +110,9 @@ export function createRowBuilder(base: string, redactor: Redactor): BuildRow {
     const bar = line.indexOf('|');
     const piped = bar >= 0 && /^\s*(?:!?[\w-]+=|$)/.test(line.slice(bar + 1));
     const { address, id, sign: implied } = readAddress(piped ? line.slice(0, bar).trim() : line);
-    const { others, guideId, guideName } = info;
-    const name = clip(info.name || guideName || nameFromAddress(address), LIMITS.nameLength);
+    const { others } = info;
+    const typedName = info.name || info.guideName.trim() || nameFromAddress(address);
+    const name = clip(typedName, LIMITS.nameLength);
 
     const stated = (others && statedSign(others)) ?? (directives.isOnDemand ? 'onDemand' : null);
     const isKnownOnDemand = implied === 'movie' || implied === 'series';
@@ -107,18 +121,16 @@ export function createRowBuilder(base: string, redactor: Redactor): BuildRow {
       sign === 'series' || sign === 'onDemand' ? placeOf(name, info, sign === 'series') : null;
     const kind: ItemKind = episode ? 'series' : sign === 'onDemand' ? 'movie' : sign;
     const keyKind = episode ? 'episode' : kind;
-    // "S01E01" alone is the name of an episode in every show.
-    const keyHint = episode && !name.startsWith(episode.showName) ? episode.showName : guideId;
     const isChannel = kind === 'live' || kind === 'radio';
 
     return {
-      key: id ? keyForId(keyKind, id) : keyForName(keyKind, name, keyHint),
+      key: id ? keyForId(keyKind, id) : keyForName(keyKind, name, keyHint(name, info, episode)),
       kind,
       name,
-      categoryIds: groupsIn(info.group),
-      image: pictureAddress(info.logo, base, redactor),
-      guideId: isChannel && guideId ? clip(guideId, LIMITS.nameLength) : null,
-      guideName: isChannel && guideName ? clip(guideName, LIMITS.nameLength) : null,
+      categoryIds: groupsOf(info.group),
+      image: pictureOf(info.logo),
+      guideId: isChannel ? shortText(info.guideId) : null,
+      guideName: isChannel ? shortText(info.guideName) : null,
       guideShiftMinutes: (others && shiftMinutes(others.get('tvg-shift'))) ?? defaultShift,
       plot: null,
       year: kind === 'movie' ? yearInTitle(name) : null,

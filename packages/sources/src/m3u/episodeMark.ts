@@ -18,7 +18,10 @@ const MARKS_WITHOUT_SEASON = [
   /(?:^|\D)()(\d{1,4})\.? ?B[öÖo]l[üÜu]m/i,
   /(?:^|[^a-z])()(?:Episode|Ep\.?|B[öÖo]l[üÜu]m|E) ?(\d{1,4})(?!\d)/i,
 ];
-const EVERY_MARK = [...MARKS, ...MARKS_WITHOUT_SEASON];
+const USUAL_MARK = MARKS.slice(0, 1);
+const OTHER_MARKS = MARKS.slice(1);
+/** Every mark with a season has this in it, and hardly any film's name does. */
+const HINT_OF_MARK = /\d[ .,:_-]{0,3}[BESXbesx]/;
 const SEPARATORS = ' .,:_-–|([';
 
 function search(name: string, marks: RegExp[]): EpisodeMark | null {
@@ -50,8 +53,13 @@ export function createMarkFinder(): (name: string, isEpisode: boolean) => Episod
         return { show: lastShow, season: ending.season, number: ending.number };
       }
     }
-    const usual = search(name, MARKS.slice(0, 1));
+    const hasHint = HINT_OF_MARK.test(name);
+    const usual = hasHint ? search(name, USUAL_MARK) : null;
     lastShow = usual?.show ?? '';
-    return usual ?? search(name, (isEpisode ? EVERY_MARK : MARKS).slice(1));
+    return (
+      usual ??
+      (hasHint ? search(name, OTHER_MARKS) : null) ??
+      (isEpisode ? search(name, MARKS_WITHOUT_SEASON) : null)
+    );
   };
 }

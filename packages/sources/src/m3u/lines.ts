@@ -2,7 +2,7 @@ import { enforceLimit } from '../failure';
 import { LIMITS } from '../limits';
 import { swap } from '../text/strings';
 
-const OTHER_LINE_ENDS = ['\r\n', '\r', '\u2028', '\u2029'];
+const RARE_LINE_ENDS = ['\u2028', '\u2029'];
 
 export interface LineSplitter {
   push(text: string): void;
@@ -13,24 +13,31 @@ export interface LineSplitter {
 /** Visits each line that is not blank, trimmed, whichever way lines end. */
 export function createLineSplitter(visit: (line: string) => void): LineSplitter {
   let unfinished = '';
-  const pass = (raw: string): string => {
-    if (raw.length > LIMITS.entryLength) {
-      enforceLimit(raw.length, LIMITS.entryLength);
+
+  function visitAll(lines: string[]): void {
+    for (let index = 0; index < lines.length; index++) {
+      const line = (lines[index] as string).trim();
+      if (line.indexOf('\r') >= 0) {
+        visitAll(line.split('\r'));
+      } else if (line) {
+        visit(line);
+      }
     }
-    const line = raw.trim();
-    if (line) {
-      visit(line);
-    }
-    return line;
-  };
+  }
+
   return {
-    push(text) {
-      const lines = OTHER_LINE_ENDS.reduce((all, end) => swap(all, end, '\n'), text).split('\n');
+    push(piece) {
+      const text = RARE_LINE_ENDS.reduce((all, end) => swap(all, end, '\n'), piece);
+      const lines = text.split(text.includes('\n') ? '\n' : '\r');
+      // Pieces are short, so only a line that spans several can be too long.
       lines[0] = unfinished + lines[0];
+      enforceLimit(lines[0].length, LIMITS.entryLength);
       unfinished = lines.pop() ?? '';
-      lines.forEach(pass);
-      enforceLimit(unfinished.length, LIMITS.entryLength);
+      visitAll(lines);
     },
-    end: () => pass(unfinished),
+    end() {
+      visitAll([unfinished]);
+      return unfinished.slice(unfinished.lastIndexOf('\r') + 1).trim();
+    },
   };
 }

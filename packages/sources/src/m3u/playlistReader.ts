@@ -3,7 +3,7 @@ import type { Redactor } from '../address/secrets';
 import { enforceLimit, SourceFailure } from '../failure';
 import { LIMITS } from '../limits';
 import type { ItemRow } from '../model/rows';
-import { detach } from '../text/strings';
+import { detach, remembering } from '../text/strings';
 import { scanAttributes } from './attributes';
 import { NO_DIRECTIVES, withDirective } from './directives';
 import { blankInfo, readEntryInfo, type EntryInfo } from './entryInfo';
@@ -11,11 +11,13 @@ import { createRowBuilder, shiftMinutes } from './entryRow';
 import { createLineSplitter } from './lines';
 
 const GUIDE_ATTRIBUTES = ['x-tvg-url', 'url-tvg', 'tvg-url'];
+/** A comma can also be part of an address's query. */
+const NEXT_GUIDE = / ?[,;] ?(?=https?:)| ?, | (?=https?:)/i;
 const MOST_LINES_IN_A_VALUE = 20;
 const HAS_SCHEME = /^[a-z][a-z0-9+.-]*:\/\//i;
 /** A path or a file name, as opposed to a divider or a note. */
 const RELATIVE_ADDRESS = /^(?![=*<[(-])(?:[^\s/]*\/\S|[^?]*\.[a-z][a-z0-9]{1,4}(?:[?|]|$)|\d+$)/i;
-const HLS_SEGMENT = /^#EXTINF:\s*[\d.]*[1-9][\d.]*\s*(?:,|$)/;
+const HLS_SEGMENT = /^#EXTINF:\s*[0.]*[1-9][\d.]*\s*(?:,|$)/;
 
 /** What a playlist says apart from its entries. It fills in as the text is read. */
 export interface PlaylistFacts {
@@ -44,6 +46,7 @@ export function createPlaylistReader(base: string, redactor: Redactor): Playlist
     endsAbruptly: false,
   };
   const buildRow = createRowBuilder(base, redactor);
+  const loneDirective = remembering(line => withDirective(NO_DIRECTIVES, ...splitOnce(line, ':')));
   let rows: ItemRow[] = [];
   let info: EntryInfo | null = null;
   let infoLine = '';
@@ -54,7 +57,7 @@ export function createPlaylistReader(base: string, redactor: Redactor): Playlist
   let barrenLength = 0;
 
   function noteGuides(list: string): void {
-    for (const typed of list.split(/\s*[,;]\s*(?=https?:)|\s*,\s+|\s+(?=https?:)/i, 200)) {
+    for (const typed of list.replace(/\s+/g, ' ').split(NEXT_GUIDE, 200)) {
       const url = typed && resolveAddress(typed.replace(/,$/, ''), base);
       const isWanted = url && isWebAddress(url) && !facts.guideUrls.includes(url);
       if (isWanted && facts.guideUrls.length < LIMITS.guides) {
@@ -120,8 +123,9 @@ export function createPlaylistReader(base: string, redactor: Redactor): Playlist
   }
 
   function readTag(line: string): void {
-    const [typedTag, typedValue] = splitOnce(line, ':');
-    const [tag, value] = [typedTag.trim().toUpperCase(), typedValue.trim()];
+    const colon = line.indexOf(':');
+    const tag = (colon < 0 ? line : line.slice(0, colon)).trim().toUpperCase();
+    const value = colon < 0 ? '' : line.slice(colon + 1).trim();
     if (tag.startsWith('#EXTINF')) {
       startEntry(line);
     } else if (tag.startsWith('#EXTM3U')) {
@@ -131,7 +135,10 @@ export function createPlaylistReader(base: string, redactor: Redactor): Playlist
     } else if (tag === '#EXT-X-TARGETDURATION' || tag === '#EXT-X-MEDIA-SEQUENCE') {
       hasSegmentTags = true;
     } else if (tag !== '#EXTGRP') {
-      directives = withDirective(directives, tag, value);
+      directives =
+        directives === NO_DIRECTIVES
+          ? loneDirective(`${tag}:${value}`)
+          : withDirective(directives, tag, value);
     } else if (info) {
       // Inside an entry it names that entry's group; between entries it opens a run of them.
       info.group ||= value;

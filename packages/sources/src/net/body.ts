@@ -12,6 +12,8 @@ const GZIP_LAYERS = 2;
 export interface Body {
   /** The first piece of the text, to judge the reply by. `eachPiece` gives it again. */
   head: string;
+  /** Why `head` is cut short, if it is. */
+  headFailure: SourceFailure | null;
   /** Set when the body is still packed, in a way that is not supported. */
   packing: Packing | null;
   /** Resolves only if the whole body came, as far as the transport can tell. */
@@ -58,6 +60,7 @@ export async function openBody(
     decoderFor(pieces.start, session.options.encoding, response.header('content-type'));
   return {
     head: newDecoder().decode(pieces.start, { stream: true }),
+    headFailure: asFailure(pieces.startError),
     packing: packingOf(pieces.start),
     hasStatedLength,
     async eachPiece(visit) {

@@ -6,6 +6,8 @@ export type ByteSource = () => Promise<Uint8Array | null>;
 export interface Pieces {
   /** The first piece, which `read` gives again. */
   start: Uint8Array;
+  /** What cut the first piece short, if anything did. */
+  startError: unknown;
   read: ByteSource;
 }
 
@@ -15,7 +17,7 @@ export interface Pieces {
  */
 export async function evenPieces(source: ByteSource): Promise<Pieces> {
   let rest: Uint8Array | null = new Uint8Array(0);
-  let failure: { error: unknown } | null = null;
+  let failure: unknown;
 
   const take = (from: Uint8Array, length: number) => {
     rest = from.subarray(length);
@@ -40,7 +42,7 @@ export async function evenPieces(source: ByteSource): Promise<Pieces> {
       }
     } catch (error) {
       rest = null;
-      failure = { error };
+      failure = error;
     }
     return piece.subarray(0, length);
   }
@@ -49,11 +51,12 @@ export async function evenPieces(source: ByteSource): Promise<Pieces> {
   let isAtStart = true;
   return {
     start,
+    startError: failure,
     async read() {
       const piece = isAtStart ? start : await gather();
       isAtStart = false;
       if (!piece.length && failure) {
-        throw failure.error;
+        throw failure;
       }
       return piece.length ? piece : null;
     },

@@ -16,7 +16,9 @@ export function gunzip(source: ByteSource, pace: () => Promise<void>): ByteSourc
   let stepBytes = FEWEST_BYTES_IN;
   let produced = 0;
   let members = 0;
+  let isPastHeader = false;
   const unpacker = new Gunzip(bytes => {
+    isPastHeader = true;
     produced += bytes.length;
     if (bytes.length) {
       output.push(bytes);
@@ -31,7 +33,7 @@ export function gunzip(source: ByteSource, pace: () => Promise<void>): ByteSourc
       unpacker.push(bytes);
       return true;
     } catch (error) {
-      if ((error as { code?: number }).code === NOT_A_MEMBER) {
+      if (isPastHeader && (error as { code?: number }).code === NOT_A_MEMBER) {
         return false;
       }
       throw new SourceFailure('incomplete');
@@ -41,7 +43,7 @@ export function gunzip(source: ByteSource, pace: () => Promise<void>): ByteSourc
   // fflate can miss a cut at the end of its input, but only a whole member can have a next one.
   function proveWhole(): void {
     const before = members;
-    if ((push(EMPTY_MEMBER) && members === before) || produced) {
+    if (!isPastHeader || (push(EMPTY_MEMBER) && members === before) || produced) {
       throw new SourceFailure('incomplete');
     }
   }

@@ -29,5 +29,8 @@ export const isSuccess = ({ status }: Reply): boolean => status >= 200 && status
 export function refusalIn(reply: Reply): SourceFailure | null {
   const isChallenge = reply.header('cf-mitigated') === 'challenge' || isFirewallPage(reply.head);
   const verdict = isChallenge ? 'blocked' : verdictOfStatus(reply.status);
-  return verdict && new SourceFailure(verdict, reply.status);
+  if (verdict) {
+    return new SourceFailure(verdict, reply.status);
+  }
+  return isSuccess(reply) ? reply.headFailure : null;
 }

@@ -9,7 +9,8 @@ export const clip = (text: string, length: number): string =>
 export const swap = (text: string, from: string, to: string): string =>
   text.includes(from) ? text.split(from).join(to) : text;
 
-const REMEMBERED = 20_000;
+const REMEMBERED = 10_000;
+const LONGEST_REMEMBERED = 200;
 
 /** For slow work on short texts that repeat. It forgets everything when full, to stay small. */
 export function remembering<Result>(compute: (text: string) => Result): (text: string) => Result {
@@ -17,7 +18,7 @@ export function remembering<Result>(compute: (text: string) => Result): (text: s
   return text => {
     let result = known.get(text);
     if (result === undefined) {
-      if (text.length > 64) {
+      if (text.length > LONGEST_REMEMBERED) {
         return compute(text);
       }
       if (known.size >= REMEMBERED) {
@@ -28,6 +29,21 @@ export function remembering<Result>(compute: (text: string) => Result): (text: s
       known.set(own, result);
     }
     return result;
+  };
+}
+
+/** For work on a text that is often the same as the time before. */
+export function rememberingLast<Result>(
+  compute: (text: string) => Result,
+): (text: string) => Result {
+  let lastText: string | null = null;
+  let lastResult: Result;
+  return text => {
+    if (text !== lastText) {
+      lastResult = compute(text);
+      lastText = text;
+    }
+    return lastResult;
   };
 }
 

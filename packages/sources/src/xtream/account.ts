@@ -3,7 +3,7 @@ import { SourceFailure } from '../failure';
 import { PATIENCE, SECOND } from '../limits';
 import type { Account, PanelConnection } from '../model/connection';
 import { download, type Reply } from '../net/download';
-import { isSuccess, refusalIn } from '../net/refusal';
+import { refusalIn } from '../net/refusal';
 import type { Session } from '../net/session';
 import { parseReply } from './json';
 import { fieldsOf, isFields, numberOf, positiveOf, textOf, valuesOf } from './values';
@@ -37,7 +37,8 @@ export function readLogin(reply: unknown, now: number): Login | null {
   if (status === 'banned' || status === 'disabled') {
     return { verdict: 'disabled', account };
   }
-  const isRefused = /^(?:0|false)$/i.test(String(user.auth)) || !Object.keys(user).length;
+  const isRefused =
+    user.auth === false || /^(?:0|false)$/i.test(textOf(user.auth)) || !Object.keys(user).length;
   if (isRefused && status !== 'expired') {
     return { verdict: 'wrong_credentials', account: null };
   }
@@ -67,10 +68,6 @@ export async function logIn(session: Session, panel: PanelConnection): Promise<L
         const login = readLogin(parseReply(reply.head), session.network.clock.now());
         if (login) {
           return login;
-        }
-        if (isSuccess(reply) && /^\s*(?:\{|$)/.test(reply.head) && reply.head.length < 8192) {
-          // Short JSON that does not parse may have broken off, which reading on reports.
-          await reply.eachPiece(() => undefined);
         }
         throw panelRefusal(reply);
       },

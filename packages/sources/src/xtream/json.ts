@@ -2,12 +2,14 @@ import { enforceLimit } from '../failure';
 import { LIMITS } from '../limits';
 
 const OPENING = /^\s*[[{]|\[\s*[{\]]|\{\s*"/;
+const WEB_PAGE = /<(?:!doctype|html|script|style)/i;
 const STRUCTURE = /["[\]{},]/g;
 
 /** Where the JSON starts, past any warning that PHP printed first; -1 when there is none. */
 export function jsonStart(text: string): number {
   const found = OPENING.exec(text);
-  return found ? found.index + found[0].search(/[[{]/) : -1;
+  const isInPage = found && WEB_PAGE.test(text.slice(0, found.index));
+  return found && !isInPage ? found.index + found[0].search(/[[{]/) : -1;
 }
 
 function tryParse(text: string): unknown {

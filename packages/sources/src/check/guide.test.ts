@@ -1,0 +1,117 @@
+import { gzipSync } from 'node:zlib';
+import { check, checkPlaylist, entry, m3u, NOW, programme, tv } from '../testing/harness';
+
+const ONE = m3u(entry(' tvg-id="ridge.tv",Ridge'));
+const GUIDE = tv(programme('ridge.tv', 'Işık'));
+const channel = (id, name) => `<channel id="${id}"><display-name>${name}</display-name></channel>`;
+const titlesByName = ({ items, links, programmes }) =>
+  Object.fromEntries(
+    links.map(({ key, channelId }) => [
+      items.find(item => item.key === key).name,
+      programmes.flatMap(row => (row.channelId === channelId ? row.title : [])).join(),
+    ]),
+  );
+
+test.each([
+  ['gzip that nothing announces', gzipSync(GUIDE)],
+  ['tar inside gzip', gzipSync(`${'guide.xml'.padEnd(512, '\0')}${GUIDE}${'\0'.repeat(40_000)}`)],
+  ['a byte-order mark', `\ufeff${GUIDE}`],
+  ['a false claim of UTF-16', GUIDE.replace('?>', ' encoding="UTF-16"?>')],
+  [
+    'a declared encoding that the server contradicts',
+    {
+      headers: { 'content-type': 'text/xml; charset=utf-8' },
+      body: Buffer.from(
+        GUIDE.replace('?>', " encoding='ISO-8859-9'?>").replace('Işık', 'I\xfe\xfdk'),
+        'latin1',
+      ),
+    },
+  ],
+])('a guide with %s is read', async (_, guide) => {
+  const result = await checkPlaylist(ONE, { guide });
+  expect([titlesByName(result), result.report.warnings]).toEqual([{ Ridge: 'Işık' }, []]);
+});
+
+test.each([
+  ['500', { status: 500 }, 'failed'],
+  ['204', { status: 204 }, 'failed'],
+  ['a web page', '<html></html>', 'failed'],
+  ['no closing tag', GUIDE.replace('</tv>', ''), 'failed'],
+  ['silence', { body: GUIDE, silence: 60_000 }, 'failed'],
+  ['xz', Buffer.from('fd377a585a000004', 'hex'), 'xz'],
+  ['zip', Buffer.from('504b03041400', 'hex'), 'zip'],
+  ['an element without end', { body: '<tv>'.padEnd(9999), then: 'repeat' }, 'too_large'],
+  ['other channels', tv(programme('vale.tv', 'A')), 'no_match'],
+  ['last week', tv(programme('ridge.tv', 'A', -9000, -8900)), 'ended'],
+  ['the last hour', tv(programme('ridge.tv', 'A', -60, -1)), 'ended'],
+])('a guide of %s leaves the source ok and the old guide in place', async (_, guide, problem) => {
+  const { report, committed, discarded } = await checkPlaylist(ONE, { guide });
+  expect(report).toMatchObject({ verdict: 'ok', warnings: ['no_guide'] });
+  expect(report.guide).toEqual({ found: false, channels: 0, until: null, problem });
+  expect([committed, discarded]).toEqual([['playlist'], ['guide']]);
+});
+
+test('channels match by exact id, by id in any case, by guide name, then by name', async () => {
+  const infos = [
+    ' tvg-id="rtl",Lower',
+    ' tvg-id="RTL",Upper',
+    ' tvg-id="RTL",Upper HD',
+    ' tvg-ID="VIVID.tr",Folded',
+    ' tvg-id="unknown" tvg-name="Guide_Name",By Name',
+    ',by name',
+    ',By Name Two',
+  ];
+  const guide = tv(
+    channel(1, 'Other'),
+    channel(1, 'Guide Name'),
+    channel(2, 'By Name'),
+    channel(3, 'Upper'),
+    ...['RTL', 'rtl', 'vivid.tr', 1, 2, 3, 4].map(id => programme(id, `on ${id}`)),
+  );
+  const result = await checkPlaylist(m3u(...infos.map(info => entry(info))), { guide });
+  expect(titlesByName(result)).toEqual({
+    Lower: 'on rtl',
+    Upper: 'on RTL',
+    'Upper HD': 'on RTL',
+    Folded: 'on vivid.tr',
+    'By Name': 'on 1',
+    'by name': 'on 2',
+  });
+  expect(result.report.guide.channels).toBe(6);
+  expect(result.programmes.map(row => row.title)).not.toContain('on 4');
+});
+
+test('three days are kept, moved by the source’s shift', async () => {
+  const guide = tv(
+    ...[-600, 0, 4200, 4300].map(from => programme('ridge.tv', from, from, from + 30)),
+  );
+  const { programmes } = await checkPlaylist(ONE, { guide, options: { guideShiftMinutes: 60 } });
+  expect(programmes.map(row => (row.start - NOW) / 60_000)).toEqual([60, 4260]);
+});
+
+test('a channel that runs hours behind keeps the past that it shows now', async () => {
+  const list = m3u(entry(' tvg-id="ridge.tv" tvg-shift="7",Ridge +7'));
+  const guide = tv(programme('ridge.tv', 'Then', -430, -400), programme('ridge.tv', 'Now'));
+  expect(titlesByName(await checkPlaylist(list, { guide }))).toEqual({ 'Ridge +7': 'Then,Now' });
+});
+
+test('each channel takes the first of the header’s guides that has it', async () => {
+  const files = {
+    '/list': `#EXTM3U url-tvg="/dead, /cut, /a, /b, /unneeded"\n${entry(' tvg-id="a",A')}\n${entry(' tvg-id="b",B')}`,
+    '/cut': { body: `<tv>${programme('a', 'Cut').repeat(1500)}`, then: 'cut' },
+    '/a': tv(programme('a', 'First')),
+    '/b': tv(programme('a', 'Second'), programme('b', 'Second')),
+  };
+  const result = await check(
+    ({ pathname }) => files[pathname],
+    origin => ({ type: 'm3u', playlistUrl: `${origin}/list`, guideUrl: null }),
+  );
+  expect(titlesByName(result)).toEqual({ A: 'First', B: 'Second' });
+  expect(result.requests.at(-1).url.pathname).toBe('/b');
+});
+
+test('a typed guide wins over the header’s', async () => {
+  const list = ONE.replace('#EXTM3U', '#EXTM3U x-tvg-url="/other"');
+  const { requests } = await checkPlaylist(list, { guide: GUIDE });
+  expect(requests.map(({ url }) => url.pathname)).toEqual(['/list', '/guide']);
+});
