@@ -7,7 +7,6 @@ const FEWEST_BYTES_IN = 128;
 const MOST_BYTES_IN = 8 * 1024;
 /** fflate's code for bytes that should start a gzip member and do not. */
 const NOT_A_MEMBER = 6;
-const EMPTY_MEMBER = Uint8Array.of(31, 139, 8, 0, 0, 0, 0, 0, 0, 3, 3, 0, 0, 0, 0, 0, 0, 0, 0, 0);
 
 /** Unpacks in steps that shrink as the packing ratio grows, and fails on a file that is cut. */
 export function gunzip(source: ByteSource, pace: () => Promise<void>): ByteSource {
@@ -15,16 +14,14 @@ export function gunzip(source: ByteSource, pace: () => Promise<void>): ByteSourc
   let input: Uint8Array | null = new Uint8Array(0);
   let stepBytes = FEWEST_BYTES_IN;
   let produced = 0;
-  let members = 0;
-  let isPastHeader = false;
+  let deliveries = 0;
   const unpacker = new Gunzip(bytes => {
-    isPastHeader = true;
+    deliveries++;
     produced += bytes.length;
     if (bytes.length) {
       output.push(bytes);
     }
   });
-  unpacker.onmember = () => members++;
 
   /** False once the packed data has ended and something else, such as padding, follows. */
   function push(bytes: Uint8Array): boolean {
@@ -33,17 +30,19 @@ export function gunzip(source: ByteSource, pace: () => Promise<void>): ByteSourc
       unpacker.push(bytes);
       return true;
     } catch (error) {
-      if (isPastHeader && (error as { code?: number }).code === NOT_A_MEMBER) {
+      if (deliveries && (error as { code?: number }).code === NOT_A_MEMBER) {
         return false;
       }
       throw new SourceFailure('incomplete');
     }
   }
 
-  // fflate can miss a cut at the end of its input, but only a whole member can have a next one.
+  // fflate's own final push can miss a cut. But it delivers, if only nothing, on every push
+  // inside a member, and on none after its end.
   function proveWhole(): void {
-    const before = members;
-    if (!isPastHeader || (push(EMPTY_MEMBER) && members === before) || produced) {
+    const before = deliveries;
+    push(new Uint8Array(0));
+    if (!before || deliveries > before) {
       throw new SourceFailure('incomplete');
     }
   }

@@ -38,11 +38,11 @@ function createTestClock() {
 const turn = () => new Promise(resolve => setImmediate(resolve));
 
 /**
- * Serves `answer(url, request)` on loopback while `use` runs. An answer is a body, or
+ * Serves `answer(url, request)` on loopback while `work` runs. An answer is a body, or
  * `{ status, headers, body, silence, then }`: `silence` passes before the headers, and `then` is
  * 'cut', 'repeat', or the milliseconds that pass in place of the body's end.
  */
-export async function withServer(answer, use) {
+export async function withServer(answer, work) {
   const clock = createTestClock();
   const requests = [];
   const signals = [];
@@ -85,7 +85,7 @@ export async function withServer(answer, use) {
   };
   const network = { http, clock, platform: 'android', isOnline: () => true };
   try {
-    const result = await use({ origin, network, requests, clock });
+    const result = await work({ origin, network, requests, clock });
     expect(signals.filter(signal => !signal.aborted)).toEqual([]);
     expect(clock.pending()).toBe(0);
     return result;

@@ -1,7 +1,7 @@
 import { enforceLimit } from '../failure';
 import { DAY, LIMITS } from '../limits';
 import type { ProgrammeRow } from '../model/rows';
-import { clip, remembering } from '../text/strings';
+import { clip, remembering, rememberingLast } from '../text/strings';
 import { attributeReader, childReader, flattenSections } from './markup';
 import { parseGuideTime } from './time';
 
@@ -54,7 +54,8 @@ function startTagOf(element: string): string {
 export function createGuideReader(interest: GuideInterest): GuideReader {
   const { from, to, shift } = interest;
   const language = interest.language.toLowerCase().split(/[-_]/)[0] ?? '';
-  const timeOf = remembering(text => parseGuideTime(text) + shift);
+  // A programme usually starts as the one before stops, and channels share their times.
+  const timeOf = rememberingLast(remembering(text => parseGuideTime(text) + shift));
   let lastElement = '';
   let unfinishedSection = '';
   let lastChannel = '';
