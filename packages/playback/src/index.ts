@@ -9,3 +9,4 @@ export { planStream } from './plan/planStream';
 export * from './tracks/languages';
 export { SUBTITLES_OFF } from './tracks/TrackChooser';
 export { withinTime } from './waiting';
+export * from './subtitles';

@@ -1,0 +1,6 @@
+export { textAt, type Cue } from './cues';
+export { decodeSubtitles, type SubtitleFile } from './decode';
+export * from './delay';
+export { downloadSubtitles, subtitleAddress } from './download';
+export * from './problem';
+export { readSubtitles } from './read';
