@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import { SKIP_SEC } from '@configs/player';
+import { useAppDispatch } from '@hooks/redux';
+import { useObservable } from '@hooks/useObservable';
+import { openDialog } from '@services/dialog';
+import type { RemoteKey } from '@services/remote/types';
+import { usePlayPauseKey } from '@services/remote/usePlayPauseKey';
+import { useRemoteKeys } from '@services/remote/useRemoteKeys';
+import { pauseRequested, resumeRequested } from '@services/store/player/Slices';
+import type { ControlsProps } from '../types';
+import type { Seeking } from './useSeeking';
+import { useTogglePlay } from './useTogglePlay';
+
+/** Down goes down the list that the channel was picked from. */
+const ZAPS: Partial<Record<RemoteKey, number>> = { up: -1, down: 1, channelUp: 1, channelDown: -1 };
+const SKIPS: Partial<Record<RemoteKey, number>> = { left: -SKIP_SEC, right: SKIP_SEC };
+
+/** A held key speeds up, so that the far end of a film is seconds away. */
+const pace = (repeats: number): number => (repeats < 10 ? 1 : repeats < 25 ? 3 : 9);
+
+interface Options extends ControlsProps {
+  seeking: Seeking;
+  /** False while left and right move between buttons. */
+  seeks: boolean;
+}
+
+export const usePlayerKeys = (options: Options): void => {
+  const { watching, mode, setMode, covered, openPanel, seeking, seeks } = options;
+  const dispatch = useAppDispatch();
+  const { running, toggle } = useTogglePlay();
+  const onPlayPause = usePlayPauseKey(running, toggle);
+  const isInFront = useIsFocused();
+  const hasDialog = useObservable(openDialog) !== null;
+
+  useRemoteKeys((key, repeats) => {
+    if (key === 'playPause') onPlayPause();
+    if (key === 'play') dispatch(resumeRequested());
+    if (key === 'pause') dispatch(pauseRequested());
+    if (covered) return;
+    // OK is the focused control's, and only keeps the controls from hiding.
+    if (key === 'select') return mode === 'controls' ? setMode(mode) : undefined;
+    if (key === 'captions' || key === 'menu') return openPanel('tracks');
+
+    const [zap, skip] = [ZAPS[key], SKIPS[key]];
+    if (zap && watching.shelf) watching.zap(zap);
+    if (skip && seeks) seeking.skip(skip * pace(repeats));
+    const asksForControls = !watching.shelf && (key === 'up' || key === 'down');
+    setMode(mode === 'controls' || asksForControls ? 'controls' : 'glance');
+  }, isInFront && !hasDialog);
+};

@@ -1,0 +1,44 @@
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useState } from 'react';
+import { SEEK_SETTLE_MS } from '@configs/player';
+import { useAppDispatch, useAppSelector } from '@hooks/redux';
+import { playbackPosition } from '@services/player';
+import { seekRequested } from '@services/store/player/Slices';
+import { observable, type Observable } from '@utils/observable';
+
+export interface Seeking {
+  /** Where the user is heading, until the player has been sent there. */
+  target: Observable<number | null>;
+  skip(seconds: number): void;
+}
+
+/** Adds quick skips up, so that a held key costs the provider one request. */
+export const useSeeking = (watchingId: string): Seeking => {
+  const dispatch = useAppDispatch();
+  const durationSec = useAppSelector(state => state.player.durationSec);
+  const [target] = useState(() => observable<number | null>(null));
+  const settle = useMemo(
+    () =>
+      debounce((positionSec: number) => {
+        dispatch(seekRequested(positionSec));
+        target.set(null);
+      }, SEEK_SETTLE_MS),
+    [dispatch, target],
+  );
+  useEffect(
+    () => () => {
+      settle.cancel();
+      target.set(null);
+    },
+    [settle, target, watchingId],
+  );
+  return {
+    target,
+    skip: seconds => {
+      const wanted = (target.get() ?? playbackPosition.get()) + seconds;
+      const positionSec = Math.max(0, Math.min(wanted, durationSec ?? Infinity));
+      target.set(positionSec);
+      settle(positionSec);
+    },
+  };
+};

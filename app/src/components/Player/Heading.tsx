@@ -1,0 +1,69 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LivePill } from '@components/Status/LivePill';
+import { ProgressBar } from '@components/Status/ProgressBar';
+import { AppText } from '@components/Typography/AppText';
+import { useNowNext } from '@hooks/useNowNext';
+import { airTime } from '@services/catalogue/wording';
+import { isTv } from '@services/device';
+import { formatTime } from '@services/i18n/format';
+import { defineStyles } from '@themes/metrics';
+import type { Watching } from './types';
+import { episodeLine } from './wording';
+
+interface Props {
+  watching: Watching;
+}
+
+export const Heading: FC<Props> = ({ watching: { item, shelf, episode } }) => {
+  const styles = useStyles();
+  useTranslation();
+  return (
+    <View style={styles.heading}>
+      <View style={styles.line}>
+        <AppText
+          variant={isTv ? 'heading' : 'subheading'}
+          role="heading"
+          numberOfLines={1}
+          style={styles.shrink}>
+          {item?.name}
+        </AppText>
+        {shelf && <LivePill />}
+      </View>
+      {episode && <AppText numberOfLines={1}>{episodeLine(episode)}</AppText>}
+    </View>
+  );
+};
+
+/** A channel's now and next. It keeps its height while zapping, so nothing around it jumps. */
+export const NowAndNext: FC<Props> = ({ watching: { ref } }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const onAir = useNowNext(ref);
+  const { now, next } = onAir ?? {};
+  return (
+    <View style={styles.guide}>
+      <View style={styles.line}>
+        <AppText strong={!!now} numberOfLines={1} style={styles.grow}>
+          {now?.title ?? (onAir && t('browse.guide.none'))}
+        </AppText>
+        {now && <AppText variant="caption">{airTime(now)}</AppText>}
+      </View>
+      {now && <ProgressBar fraction={onAir?.elapsed ?? 0} />}
+      {next && (
+        <AppText variant="caption" numberOfLines={1}>
+          {t('browse.guide.next', { time: formatTime(next.start), title: next.title })}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const useStyles = defineStyles(({ size, line }) => ({
+  heading: { flex: 1, minHeight: line(isTv ? 'heading' : 'subheading') },
+  line: { flexDirection: 'row', alignItems: 'center', gap: size(10, 24) },
+  shrink: { flexShrink: 1 },
+  grow: { flex: 1 },
+  guide: { gap: size(5, 10), minHeight: line('body') + line('caption') + size(13, 25) },
+}));

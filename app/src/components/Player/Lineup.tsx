@@ -1,0 +1,28 @@
+import type { FC } from 'react';
+import { ChannelList } from '@components/Channels/ChannelList';
+import { EpisodeList } from '@components/Episodes/EpisodeList';
+import type { Watching } from './types';
+
+/** The channels or episodes around the one playing. */
+export const Lineup: FC<{ watching: Watching; onSelect?(): void }> = ({ watching, onSelect }) => {
+  const { ref, shelf } = watching;
+  return shelf ? (
+    <ChannelList
+      shelf={shelf}
+      playingKey={ref.key}
+      onSelect={channel => {
+        watching.playChannel(channel);
+        onSelect?.();
+      }}
+    />
+  ) : (
+    <EpisodeList
+      show={{ sourceId: ref.sourceId, key: ref.key }}
+      playingKey={ref.episodeKey}
+      onSelect={episode => {
+        watching.playEpisode(episode);
+        onSelect?.();
+      }}
+    />
+  );
+};

@@ -1,0 +1,99 @@
+import LinkGlyph from 'lucide-static/icons/link.svg';
+import SearchGlyph from 'lucide-static/icons/search.svg';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceRow, Row } from '@components/Controls/Row';
+import { useAppDispatch, useAppSelector } from '@hooks/redux';
+import { useObservable } from '@hooks/useObservable';
+import { describeTrack } from '@services/player';
+import { selectPlayback } from '@services/store/player/Selectors';
+import { audioChosen, subtitleChosen } from '@services/store/player/Slices';
+import type { DownloadedSubtitles } from '@services/subtitles/DownloadedSubtitles';
+import type { PanelPage } from '../types';
+import { DelayControl } from './DelayControl';
+import { DownloadOutcome, Remark, Section } from './parts';
+
+interface Props {
+  subtitles: DownloadedSubtitles;
+  /** A file's times mean nothing on a channel, so it gets only the stream's own tracks. */
+  live: boolean;
+  onPage(page: PanelPage): void;
+}
+
+export const TracksPage: FC<Props> = ({ subtitles, live, onPage }) => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { audioTracks, audioTrackId, subtitleTracks, subtitleTrackId } =
+    useAppSelector(selectPlayback);
+  const { choice, shown, busy } = useObservable(subtitles.state);
+  const isOff = !shown && subtitleTrackId === null;
+  const chooseEmbedded = (id: string | null): void => {
+    if (shown || busy) subtitles.show(false);
+    dispatch(subtitleChosen(id));
+  };
+
+  return (
+    <>
+      <Section title={t('player.tracks.audio')}>
+        {audioTracks.length < 2 ? (
+          <Remark>{t('player.tracks.onlyAudio')}</Remark>
+        ) : (
+          audioTracks.map((track, index) => (
+            <ChoiceRow
+              key={track.id}
+              label={describeTrack(track, index)}
+              chosen={track.id === audioTrackId}
+              onPress={() => dispatch(audioChosen(track.id))}
+            />
+          ))
+        )}
+      </Section>
+      <Section title={t('player.tracks.subtitles')}>
+        <ChoiceRow
+          label={t('player.tracks.off')}
+          chosen={isOff}
+          preferred={isOff}
+          onPress={() => chooseEmbedded(null)}
+        />
+        {subtitleTracks.map((track, index) => (
+          <ChoiceRow
+            key={track.id}
+            label={describeTrack(track, index)}
+            chosen={!shown && track.id === subtitleTrackId}
+            preferred={!shown && track.id === subtitleTrackId}
+            onPress={() => chooseEmbedded(track.id)}
+          />
+        ))}
+        {choice && (
+          <ChoiceRow
+            label={choice.label || t('player.tracks.linked')}
+            hint={t('player.tracks.downloaded')}
+            chosen={shown}
+            preferred={shown}
+            onPress={() => subtitles.show(true)}
+          />
+        )}
+        <DownloadOutcome subtitles={subtitles} />
+        {!live && (
+          <>
+            <Row
+              label={t('player.search.title')}
+              glyph={SearchGlyph}
+              onPress={() => onPage('search')}
+            />
+            <Row label={t('player.link.title')} glyph={LinkGlyph} onPress={() => onPage('link')} />
+          </>
+        )}
+      </Section>
+      {!live && (
+        <Section title={t('player.delay.title')}>
+          <DelayControl
+            delayMs={shown && choice ? choice.delayMs : null}
+            whyNot={t(isOff ? 'player.delay.none' : 'player.delay.embedded')}
+            onChange={delayMs => subtitles.setDelay(delayMs)}
+          />
+        </Section>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@components/Controls/Button';
+import { Spinner } from '@components/Status/Spinner';
+import { AppText } from '@components/Typography/AppText';
+import { useAppDispatch, useAppSelector } from '@hooks/redux';
+import { describeFailure } from '@services/player';
+import { anotherPlayerRequested, retryRequested } from '@services/store/player/Slices';
+import { defineStyles } from '@themes/metrics';
+import { palette } from '@themes/palette';
+import { Notice } from './Overlays/Notice';
+import { useWait } from './useWait';
+
+interface FailureProps {
+  /** For a picture that has only part of the screen. */
+  compact?: boolean;
+  /** On TV, Retry takes the focus. Without this the focus stays where it is, as in a list. */
+  takesFocus?: boolean;
+  topInset?: number;
+}
+
+export const WaitOverlay: FC = () => {
+  const styles = useStyles();
+  const wait = useWait();
+  if (!wait) return null;
+  return (
+    <View style={styles.centre}>
+      <Spinner large />
+      <View style={styles.underSpinner}>
+        <AppText role="status" variant="caption" centered style={styles.words}>
+          {wait}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+export const FailureOverlay: FC<FailureProps> = ({ takesFocus = false, ...layout }) => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const failure = useAppSelector(state => state.player.failure);
+  if (!failure) return null;
+  const { title, next, offersAnotherPlayer, offersSources } = describeFailure(failure);
+  return (
+    <Notice urgent title={title} message={next} {...layout}>
+      <Button
+        label={t('common.retry')}
+        variant="primary"
+        preferred={takesFocus}
+        onPress={() => dispatch(retryRequested())}
+      />
+      {offersAnotherPlayer && (
+        <Button
+          label={t('playback.anotherPlayer.open')}
+          onPress={() => dispatch(anotherPlayerRequested())}
+        />
+      )}
+      {offersSources && (
+        <Button
+          label={t('player.openSources')}
+          onPress={() => navigation.navigate('Main', { screen: 'Sources' }, { pop: true })}
+        />
+      )}
+    </Notice>
+  );
+};
+
+/** Fills its parent, over a `VideoSurface`: what playback waits for, or why it failed. */
+export const PlaybackStatus: FC<FailureProps> = props => (
+  <>
+    <WaitOverlay />
+    <FailureOverlay {...props} />
+  </>
+);
+
+const useStyles = defineStyles(({ size, gutter }) => ({
+  centre: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  underSpinner: {
+    position: 'absolute',
+    top: '50%',
+    left: gutter,
+    right: gutter,
+    marginTop: size(30, 56),
+    alignItems: 'center',
+  },
+  words: {
+    paddingHorizontal: size(8, 18),
+    paddingVertical: size(2, 8),
+    backgroundColor: palette.veil,
+  },
+}));

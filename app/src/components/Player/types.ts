@@ -1,0 +1,34 @@
+import type { Episode, Item, PlayRef, Shelf } from '@iptv-player/library';
+
+/** What the player is showing, and the ways on from it. */
+export interface Watching {
+  ref: PlayRef;
+  /** Changes with the channel, film or episode. */
+  id: string;
+  /** Null until it has been read, or when the catalogue lacks it. */
+  item: Item | null;
+  /** The list that a channel is part of. Null for a film or an episode. */
+  shelf: Shelf | null;
+  episode: Episode | null;
+  nextEpisode: Episode | null;
+  zap(steps: number): void;
+  playChannel(channel: Item): void;
+  playEpisode(episode: Episode): void;
+}
+
+export type PanelPage = 'tracks' | 'search' | 'link' | 'list';
+
+/** `glance` is for TV: the title and the bar, while the D-pad goes on seeking and zapping. */
+export type VeilMode = 'hidden' | 'glance' | 'controls';
+
+export interface ControlsProps {
+  watching: Watching;
+  mode: VeilMode;
+  /** Also restarts the wait for the veil to hide. */
+  setMode(mode: VeilMode): void;
+  /** A failure or the next episode has the stage, with buttons of its own. */
+  interrupted: boolean;
+  /** The side panel lies over the picture. */
+  covered: boolean;
+  openPanel(page: PanelPage): void;
+}

@@ -1,0 +1,55 @@
+import type { Item } from '@iptv-player/library';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Heading, NowAndNext } from '@components/Player/Heading';
+import { Lineup } from '@components/Player/Lineup';
+import type { Watching } from '@components/Player/types';
+import { AppText } from '@components/Typography/AppText';
+import { useDetails } from '@hooks/useDetails';
+import { titleFacts } from '@services/catalogue/wording';
+import { defineStyles } from '@themes/metrics';
+import { palette } from '@themes/palette';
+
+const FilmFacts: FC<{ film: Item }> = ({ film }) => {
+  const styles = useStyles();
+  useTranslation();
+  const { details } = useDetails(film);
+  const facts = titleFacts({
+    ...details,
+    year: details?.year ?? film.year,
+    rating: details?.rating ?? film.rating,
+  });
+  return (
+    <ScrollView contentContainerStyle={styles.facts}>
+      {!!facts && <AppText tone="secondary">{facts}</AppText>}
+      <AppText>{details?.plot ?? film.plot}</AppText>
+    </ScrollView>
+  );
+};
+
+/** What an upright screen shows under the picture. */
+export const Below: FC<{ watching: Watching; covered: boolean }> = ({ watching, covered }) => {
+  const styles = useStyles();
+  const { ref, item, shelf } = watching;
+  const hasList = !!shelf || !!ref.episodeKey;
+  return (
+    <View aria-hidden={covered} style={styles.below}>
+      <View style={[styles.header, hasList && styles.ruled]}>
+        <View style={styles.row}>
+          <Heading watching={watching} />
+        </View>
+        {shelf?.kind === 'live' && <NowAndNext watching={watching} />}
+      </View>
+      {hasList ? <Lineup watching={watching} /> : item && <FilmFacts film={item} />}
+    </View>
+  );
+};
+
+const useStyles = defineStyles(({ gutter }) => ({
+  below: { flex: 1 },
+  header: { gap: 8, paddingHorizontal: gutter, paddingTop: 14, paddingBottom: 4 },
+  ruled: { paddingBottom: 14, borderBottomWidth: 1, borderColor: palette.hairline },
+  row: { flexDirection: 'row' },
+  facts: { gap: 12, paddingHorizontal: gutter, paddingBottom: gutter },
+}));
