@@ -53,17 +53,22 @@ export interface Progress extends PlayRef {
   updatedAt: number;
 }
 
-export interface ContinueEntry extends Remembered {
+/** Where watching goes on: the unfinished film or episode, or the one after a finished episode. */
+export interface UpNext {
   episodeKey: string | null;
   episode: { season: number; number: number } | null;
   positionSec: number;
   durationSec: number | null;
 }
 
+export interface ContinueEntry extends Remembered, UpNext {}
+
 export interface ProgressLog {
   get(ref: PlayRef): Promise<Progress | null>;
   /** Every episode's progress, newest first. */
   ofShow(show: ItemRef): Promise<Progress[]>;
+  /** Null for a show that was never started, or was watched to its end. */
+  upNext(show: ItemRef): Promise<UpNext | null>;
   save(ref: PlayRef, title: string, positionSec: number, durationSec: number): Promise<void>;
   /** One entry for each film or show; a finished episode gives way to the next. */
   continueWatching(sourceId: string): Promise<ContinueEntry[]>;

@@ -1,6 +1,6 @@
 import type { EpisodeRow, ItemKind } from '@iptv-player/sources';
 import type { ItemRef } from '../model/catalogue';
-import type { ContinueEntry, Progress, ProgressLog, Remembered } from '../model/userData';
+import type { ContinueEntry, Progress, ProgressLog, UpNext } from '../model/userData';
 import { findEpisode, type ItemLookup } from '../queries/items';
 import { CONTINUE_WATCHING_LIMIT, isFinished } from '../rules/progress';
 import { remember } from './lists';
@@ -24,7 +24,7 @@ interface History {
   episodes: EpisodeRow[];
 }
 
-function continueFrom(entry: Remembered, { watched, episodes }: History): ContinueEntry | null {
+function continueFrom({ watched, episodes }: History): UpNext | null {
   const [latest] = watched;
   if (!latest) {
     return null;
@@ -48,7 +48,6 @@ function continueFrom(entry: Remembered, { watched, episodes }: History): Contin
     progress = earlier?.finished ? undefined : earlier;
   }
   return {
-    ...entry,
     episodeKey: episode?.key ?? latest.episodeKey,
     episode: episode ? { season: episode.season, number: episode.number } : null,
     positionSec: progress?.positionSec ?? 0,
@@ -92,6 +91,8 @@ export function createProgressLog(store: UserStore, lookup: ItemLookup): Progres
 
     ofShow: async show => (await historyOf(show)).watched,
 
+    upNext: async show => continueFrom(await historyOf(show)),
+
     async save({ sourceId, key, episodeKey }, title, positionSec, durationSec) {
       // A player that does not know where it is must not overwrite what is saved.
       if (!(positionSec >= 0 && durationSec > 0 && Number.isFinite(positionSec + durationSec))) {
@@ -120,8 +121,8 @@ export function createProgressLog(store: UserStore, lookup: ItemLookup): Progres
       );
       const entries: ContinueEntry[] = [];
       for (const { entry } of await remember(lookup, sourceId, latest)) {
-        const next = continueFrom(entry, await historyOf(entry));
-        if (next && entries.push(next) === CONTINUE_WATCHING_LIMIT) {
+        const next = continueFrom(await historyOf(entry));
+        if (next && entries.push({ ...entry, ...next }) === CONTINUE_WATCHING_LIMIT) {
           break;
         }
       }

@@ -74,7 +74,11 @@ test('a finished episode gives way to the next, and the last one ends the show',
   expect(await progress.continueWatching(SOURCE)).toMatchObject([
     { ...tide(2, 1), episode: { season: 2, number: 1 }, positionSec: 0, durationSec: null },
   ]);
+  expect(await progress.upNext(ref('series:Tide'))).toMatchObject({
+    episodeKey: tide(2, 1).episodeKey,
+  });
   await progress.save(tide(2, 1), 'Tide', 990, 1000);
+  expect(await progress.upNext(ref('series:Tide'))).toBeNull();
   expect(await progress.continueWatching(SOURCE)).toEqual([]);
   expect(await progress.ofShow(ref('series:Tide'))).toMatchObject([tide(2, 1), tide(1, 9)]);
 });
