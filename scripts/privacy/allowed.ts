@@ -118,6 +118,7 @@ export const ALLOWED: AllowLists = {
     'expo signal.reason': 'Expo sets it on the signals that it makes',
     'expo-file-system document': 'A property of its own with that name',
     'expo-file-system signal.reason': 'Optional there',
+    'fflate Worker': 'Only in the asynchronous API, which the app does not use',
     'i18next Intl.ListFormat': 'Only in the list formatter, which no string uses',
     'i18next Intl.Locale': 'Inside a try',
     'i18next Intl.RelativeTimeFormat': 'Only in the relativetime formatter, which no string uses',
