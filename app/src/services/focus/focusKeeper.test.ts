@@ -1,0 +1,115 @@
+let keeper: typeof import('./focusKeeper');
+let holder: string | null;
+
+/** A control as Android has it: it takes focus only while attached, and tells of it a moment later. */
+const control = (name: string, { zones = [], entrance = false, attached = true } = {}) => {
+  const view = {
+    attached,
+    target: {
+      zones,
+      entrance,
+      reachable: false,
+      take: () => view.attached && setTimeout(view.land, 5),
+    },
+    land: () => {
+      holder = name;
+      keeper.noteFocus(view.target);
+    },
+    remove: () => undefined,
+  };
+  view.remove = keeper.addFocusTarget(view.target);
+  keeper.setReachable(view.target, true);
+  return view;
+};
+const settle = () => jest.advanceTimersByTime(1000);
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.resetModules();
+  keeper = require('./focusKeeper');
+  holder = null;
+});
+
+test('the first control takes focus when none is preferred', () => {
+  control('first');
+  control('second');
+  settle();
+  expect(holder).toBe('first');
+});
+
+test('coming back to a screen lands on the control last used, though Android picks another', () => {
+  const [menu, poster] = [control('menu'), control('poster')];
+  settle();
+  poster.land();
+  [menu, poster].forEach(({ target }) => keeper.setReachable(target, false));
+  const play = control('play');
+  settle();
+  expect(holder).toBe('play');
+
+  play.remove();
+  [menu, poster].forEach(({ target }) => keeper.setReachable(target, true));
+  menu.land();
+  settle();
+  expect(holder).toBe('poster');
+});
+
+test('a control whose screen attaches late is asked again', () => {
+  const late = control('late', { attached: false });
+  jest.advanceTimersByTime(200);
+  expect(holder).toBeNull();
+  late.attached = true;
+  settle();
+  expect(holder).toBe('late');
+});
+
+test('a control preferred while covered gets focus on return', () => {
+  const [first, playing] = [control('first'), control('playing')];
+  settle();
+  [first, playing].forEach(({ target }) => keeper.setReachable(target, false));
+  keeper.preferFocus(playing.target);
+  settle();
+  expect(holder).toBe('first');
+  [first, playing].forEach(({ target }) => keeper.setReachable(target, true));
+  settle();
+  expect(holder).toBe('playing');
+});
+
+test('rows that mount while the user moves do not pull focus back', () => {
+  const [, second] = [control('first'), control('second')];
+  settle();
+  control('third');
+  second.land();
+  settle();
+  expect(holder).toBe('second');
+});
+
+test('the D-pad enters a group at its entrance, and then moves freely', () => {
+  const menu = [{}];
+  control('content');
+  const home = control('home', { zones: menu });
+  control('live', { zones: menu, entrance: true });
+  settle();
+  home.land();
+  settle();
+  expect(holder).toBe('live');
+  home.land();
+  settle();
+  expect(holder).toBe('home');
+});
+
+test('a group that is still loading gets focus with its first control, unless the user has moved on', () => {
+  const [early, late] = [{}, {}];
+  const menu = control('menu');
+  keeper.enterFocusZone(early);
+  settle();
+  control('row', { zones: [early] });
+  settle();
+  expect(holder).toBe('row');
+
+  keeper.enterFocusZone(late);
+  settle();
+  menu.land();
+  control('other row', { zones: [late] });
+  settle();
+  expect(holder).toBe('menu');
+});

@@ -1,0 +1,72 @@
+import { SAMPLES, startProvider } from '@iptv-player/provider';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { findButton, findText, startWithPanel, tap } from '../testing/journey';
+import { discardPhone } from '../testing/phone';
+
+jest.spyOn(Platform, 'isTV', 'get').mockReturnValue(true);
+
+// Android answers the focus command with a focus event, which is all that the app learns.
+const mockFocusRequests: string[] = [];
+jest.mock('react-native/Libraries/Components/View/View', () =>
+  jest.requireActual('react-native/Libraries/Components/View/View'),
+);
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => {
+  const { Component, createElement } = require('react');
+  class NativeView extends Component {
+    measure() {}
+    render() {
+      return createElement('View', this.props);
+    }
+  }
+  const requestTVFocus = ({ props }) => {
+    mockFocusRequests.push(props.accessibilityLabel);
+    props.onFocus?.({ nativeEvent: {} });
+  };
+  return {
+    __esModule: true,
+    default: NativeView,
+    Commands: { requestTVFocus, setDestinations() {} },
+  };
+});
+
+const backListeners: (() => boolean)[] = [];
+jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+  backListeners.unshift(listener);
+  return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
+});
+const pressBack = () => act(async () => backListeners.some(listener => listener()));
+const expectFocusOn = (name: string) =>
+  waitFor(() => expect(mockFocusRequests.at(-1)).toBe(name), { timeout: 10_000 });
+
+let provider;
+beforeAll(async () => {
+  provider = await startProvider();
+});
+afterAll(async () => {
+  await provider.stop();
+  discardPhone();
+});
+
+test('focus is asked for natively on each screen, and given back after Back', async () => {
+  const { channel, turkishChannel, film } = SAMPLES;
+  await startWithPanel(provider);
+  await expectFocusOn('Watch');
+
+  await tap('Live');
+  await expectFocusOn(channel.name);
+  fireEvent(await findButton(turkishChannel.name), 'focus', { nativeEvent: {} });
+  fireEvent(await findButton(turkishChannel.name), 'longPress');
+  await expectFocusOn('Add to favourites');
+  await pressBack();
+  await expectFocusOn(turkishChannel.name);
+
+  await tap('Movies');
+  await expectFocusOn(film.name);
+  await tap(film.name);
+  await findText(/15 min/);
+  await expectFocusOn('Play');
+  await pressBack();
+  await expectFocusOn(film.name);
+  expect(screen.queryByRole('button', { name: 'Play' })).toBeNull();
+}, 180_000);

@@ -1,0 +1,41 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
+
+// Databases and sockets answer in their own time, which React's act() cannot wait for.
+const logError = console.error;
+jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
+  if (!String(message).includes('not wrapped in act')) logError(message, ...rest);
+});
+
+// The app's refresh timers last as long as its process, and must not keep Jest's alive.
+const startInterval = setInterval;
+jest
+  .spyOn(globalThis, 'setInterval')
+  .mockImplementation((...args) => startInterval(...args).unref());
+
+const PATIENCE = { timeout: 20_000 };
+
+export const findButton = (name: string | RegExp) =>
+  screen.findByRole('button', { name }, PATIENCE);
+export const findText = (text: string | RegExp) => screen.findByText(text, undefined, PATIENCE);
+export const tap = async (name: string | RegExp) => fireEvent.press(await findButton(name));
+
+/** Starts the whole app on the native stand-ins, and adds the provider's panel as a guest. */
+export const startWithPanel = async ({ url, username, password }) => {
+  const { App } = require('../App');
+  render(<App />);
+  await tap('Continue as guest');
+  await tap('Add source');
+  fireEvent.changeText(await screen.findByLabelText('Server URL'), url);
+  fireEvent.changeText(screen.getByLabelText('Username'), username);
+  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await tap('Check');
+  await tap('Save');
+  await findText('OK');
+};
