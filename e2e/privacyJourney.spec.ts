@@ -1,10 +1,12 @@
+import { SAMPLES } from '@iptv-player/provider';
 import type { Request } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { WEB_DIR } from '../scripts/support/paths';
 import { expect, test } from './support/fixtures';
 import { deleteOnlySource, useEveryGuestFeature } from './support/guestJourney';
-import { addSource, button, enterAsGuest, openSettings } from './support/steps';
+import { playTitle, tapControl } from './support/player';
+import { addSource, button, enterAsGuest, openSettings, startWithSource } from './support/steps';
 
 // What a browser adds to every request by itself.
 const BROWSER_HEADERS =
@@ -49,7 +51,9 @@ for (const [type, apiIsUp] of [
       url => url.origin !== provider.url && !(url.origin === backend.url && isAppFile(url)),
     );
     expect([...elsewhere.map(String), ...sockets]).toEqual([]);
-    expect(addresses.filter(url => url.origin === provider.url)).not.toEqual([]);
+    expect(provider.requests.map(({ kind }) => kind)).toEqual(
+      expect.arrayContaining(['guide', 'picture', 'stream', 'segment']),
+    );
 
     const headers = new Set(provider.requests.flatMap(request => Object.keys(request.headers)));
     expect([...headers].filter(name => !BROWSER_HEADERS.test(name))).toEqual([]);
@@ -57,3 +61,29 @@ for (const [type, apiIsUp] of [
     expect(await context.cookies()).toEqual([]);
   });
 }
+
+test("a guest's subtitle search is the one request to the backend, and names no device", async ({
+  page,
+  provider,
+  backend,
+}) => {
+  const calls: Request[] = [];
+  page.on('request', request => {
+    const url = new URL(request.url());
+    if (url.protocol === 'http:' && url.origin === backend.url && !isAppFile(url)) {
+      calls.push(request);
+    }
+  });
+  await startWithSource(page, provider);
+  await playTitle(page, 'Movies', SAMPLES.film.name);
+  await tapControl(page, 'Audio and subtitles');
+  await button(page, 'Search subtitles online').click();
+  await button(page, 'Search').click();
+  await expect(button(page, /^Turkish · /)).toBeVisible();
+
+  expect(calls.map(call => call.url())).toEqual([
+    `${backend.url}/subtitles?q=The%20Quiet%20Harbour`,
+  ]);
+  const headers = Object.keys(await calls[0]!.allHeaders());
+  expect(headers.filter(name => !BROWSER_HEADERS.test(name))).toEqual([]);
+});

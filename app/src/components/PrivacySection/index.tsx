@@ -1,5 +1,5 @@
 import EraseGlyph from 'lucide-static/icons/trash-2.svg';
-import { useEffect, useState, type FC } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Row, SwitchRow } from '@components/Controls/Row';
@@ -8,7 +8,7 @@ import { AppText } from '@components/Typography/AppText';
 import { useAppDispatch, useAppSelector } from '@hooks/redux';
 import { useLibraryQuery } from '@hooks/useLibraryQuery';
 import { sessionToken } from '@services/backend';
-import { confirm, openNotice } from '@services/dialog';
+import { confirm } from '@services/dialog';
 import { preferencesChanged } from '@services/store/preferences/Slices';
 import { eraseRequested } from '@services/store/session/Slices';
 import { defineStyles } from '@themes/metrics';
@@ -22,13 +22,10 @@ export const PrivacySection: FC = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { analyticsOn, crashReportsOn } = useAppSelector(state => state.preferences);
-  const [erasing, setErasing] = useState(false);
+  const erasing = useAppSelector(state => state.session.erasing);
   const signedIn =
     useLibraryQuery('signedIn', ['journal'], async () => (await sessionToken.load()) !== null)
       .data ?? false;
-
-  // Success leaves this screen, and a failure ends in a notice.
-  useEffect(() => openNotice.subscribe(() => setErasing(false)), []);
 
   const erase = async (): Promise<void> => {
     const agreed = await confirm({
@@ -36,7 +33,6 @@ export const PrivacySection: FC = () => {
       message: t(signedIn ? 'privacy.erase.signedInWarning' : 'privacy.erase.guestWarning'),
       action: t('privacy.erase.confirm'),
     });
-    setErasing(agreed);
     if (agreed) dispatch(eraseRequested());
   };
 
