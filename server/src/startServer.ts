@@ -41,7 +41,7 @@ export const startServer = async (options: ServerOptions): Promise<RunningServer
     apple: apple && appleProvider(apple),
   };
   const vault = await loadVault(options);
-  const { db, close: closeDatabase } = await openDatabase(options.database, log);
+  const { db, vacuum, close: closeDatabase } = await openDatabase(options.database, log);
   let url = '';
   const context: Context = {
     db,
@@ -62,8 +62,10 @@ export const startServer = async (options: ServerOptions): Promise<RunningServer
     if (dataDir !== null) {
       await announceUrl(dataDir, url);
     }
-    const tidy = (): Promise<void> =>
-      sweep(context).catch(error => logFailure(log, 'sweep', error));
+    const tidy = (): Promise<unknown> =>
+      sweep(context)
+        .then(vacuum)
+        .catch(error => logFailure(log, 'sweep', error));
     let sweeping = tidy();
     const sweeper = setInterval(() => (sweeping = tidy()), SWEEP_EVERY_MS);
     return {

@@ -24,7 +24,7 @@ export async function serve({
   const hasWebApp = existsSync(join(web, 'index.html'));
   const log = (entry: LogEntry): void => {
     if (!quiet || entry.event === 'failure') {
-      console.error(JSON.stringify({ time: new Date().toISOString(), ...entry }));
+      process.stderr.write(`${JSON.stringify({ time: new Date().toISOString(), ...entry })}\n`);
     }
   };
   const server = await startServer({

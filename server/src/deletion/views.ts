@@ -22,7 +22,7 @@ const STYLE = `
 *{box-sizing:border-box;border-radius:0}
 body{margin:0;background:#000;color:#f1f1f1;font:1rem/1.5 Outfit,system-ui,sans-serif}
 main,header{max-width:32rem;margin:auto;padding:12px 20px}
-header{display:flex;justify-content:space-between;align-items:center;color:#919191}
+header{min-height:72px;display:flex;justify-content:space-between;align-items:center;color:#919191}
 h1{margin:.75em 0 .5em;font-size:1.875rem;line-height:1.2;font-weight:400}
 p{color:#919191;overflow-wrap:anywhere}
 strong{color:#f1f1f1;font-size:1.125rem;font-weight:400}

@@ -87,6 +87,7 @@ test('neither a dump nor the log holds a secret, and deletion leaves no row of t
   );
   const log = JSON.stringify(server.log);
   expect(log).toContain('/pairing/:code/confirm');
+  expect(log).not.toContain('failure');
   for (const secret of secrets) {
     expect(text + decoded + log).not.toContain(secret);
   }
