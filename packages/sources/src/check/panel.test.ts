@@ -181,6 +181,11 @@ test.each([
   expect(items.filter(item => item.kind === 'movie')).toHaveLength(4);
 });
 
+test('a list whose categories fail is still imported, with a warning', async () => {
+  const { report } = await checkPanel({ get_live_categories: { status: 500 } });
+  expect(report).toMatchObject({ verdict: 'ok', counts: COUNTS, warnings: ['list_failed'] });
+});
+
 test('a panel that ignores the category is not asked for each one', async () => {
   const { report, requests } = await checkPanel({
     get_vod_categories: JSON.stringify([5, 6, 7, 8, 9].map(id => ({ category_id: id }))),

@@ -1,5 +1,6 @@
 import type { Platform } from '../model/ports';
 import type { StreamLocator } from '../model/rows';
+import { rememberingLast } from '../text/strings';
 
 const EVERYWHERE: readonly Platform[] = ['android', 'ios', 'web', 'node'];
 const NOT_ON_IOS: readonly Platform[] = ['android', 'web', 'node'];
@@ -56,7 +57,7 @@ const BY_SCHEME = byWord({
   udp: 'udp rtp',
 });
 
-const ADDRESS = /^([a-z][a-z0-9+.-]*):\/\/([^/?#]*)([^?#]*)/i;
+const ORIGIN = /^([a-z][a-z0-9+.-]*):\/\/([^/]*)/i;
 const VIDEO_SITE =
   /^(?:www\.|m\.)?(?:youtube\.com|youtu\.be|twitch\.tv|dailymotion\.com|vimeo\.com)$/i;
 /** The paths that Android's player takes for Smooth Streaming, which crashes it. */
@@ -65,23 +66,32 @@ const SMOOTH_STREAMING = /\.isml?(?:\/(?:manifest.*)?)?$/i;
 export const formatOfExtension = (extension: string): StreamFormat =>
   BY_EXTENSION.get(extension.toLowerCase()) ?? 'unknown';
 
+// A check asks about every row of a list, and most rows share their origin.
+const formatOfOrigin = rememberingLast((origin): StreamFormat | null => {
+  const [, scheme = '', host = ''] = ORIGIN.exec(origin) ?? [];
+  if (!/^https?$/i.test(scheme)) {
+    return BY_SCHEME.get(scheme.toLowerCase()) ?? 'other_scheme';
+  }
+  return VIDEO_SITE.test(host) ? 'web_page' : null;
+});
+
+function before(text: string, sign: string): string {
+  const at = text.indexOf(sign);
+  return at < 0 ? text : text.slice(0, at);
+}
+
 function formatOf(locator: StreamLocator, extension?: string): StreamFormat {
   if (locator.type === 'panel') {
     const ending = extension ?? locator.extension ?? '';
     return /^isml?$/i.test(ending) ? 'ism' : formatOfExtension(ending);
   }
-  const parts = ADDRESS.exec(locator.address);
-  const scheme = parts?.[1]?.toLowerCase() ?? '';
-  if (scheme !== 'http' && scheme !== 'https') {
-    return BY_SCHEME.get(scheme) ?? 'other_scheme';
+  const address = before(before(locator.address, '?'), '#');
+  const pathStart = address.indexOf('/', address.indexOf('//') + 2);
+  const path = pathStart < 0 ? '' : address.slice(pathStart);
+  const byOrigin = formatOfOrigin(pathStart < 0 ? address : address.slice(0, pathStart));
+  if (byOrigin || locator.drm) {
+    return byOrigin ?? 'drm';
   }
-  if (locator.drm) {
-    return 'drm';
-  }
-  if (VIDEO_SITE.test(parts?.[2] ?? '')) {
-    return 'web_page';
-  }
-  const path = parts?.[3] ?? '';
   const named = locator.formatHint ?? formatOfExtension(path.slice(path.lastIndexOf('.') + 1));
   if (named !== 'unknown' || !SMOOTH_STREAMING.test(path)) {
     return named;
