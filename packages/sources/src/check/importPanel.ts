@@ -77,7 +77,11 @@ async function readRows(
 }
 
 /** Imports a panel's lists one at a time. It throws unless at least one had something in it. */
-export async function importPanel(context: CheckContext, panel: PanelConnection): Promise<void> {
+export async function importPanel(
+  context: CheckContext,
+  panel: PanelConnection,
+  needsCategories: boolean,
+): Promise<void> {
   const { session, findings } = context;
   const failures: SourceFailure[] = [];
   for (const list of LISTS) {
@@ -86,7 +90,7 @@ export async function importPanel(context: CheckContext, panel: PanelConnection)
     try {
       let lacksCategories = false;
       const categories = await readCategories(session, panel, list.categories).catch(error => {
-        if (FINAL.includes(context.failureOf(error).verdict)) {
+        if (needsCategories || FINAL.includes(context.failureOf(error).verdict)) {
           throw error;
         }
         lacksCategories = true;

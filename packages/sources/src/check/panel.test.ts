@@ -186,6 +186,12 @@ test('a list whose categories fail is still imported, with a warning', async () 
   expect(report).toMatchObject({ verdict: 'ok', counts: COUNTS, warnings: ['list_failed'] });
 });
 
+test('a list whose categories fail does not replace one that has them', async () => {
+  const replies = { get_live_categories: { status: 500 } };
+  const { report, committed } = await checkPanel(replies, { hasCatalogue: true });
+  expect([report.warnings, committed]).toEqual([['list_failed'], ['movie', 'series']]);
+});
+
 test('a panel that ignores the category is not asked for each one', async () => {
   const { report, requests } = await checkPanel({
     get_vod_categories: JSON.stringify([5, 6, 7, 8, 9].map(id => ({ category_id: id }))),

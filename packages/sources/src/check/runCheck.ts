@@ -21,6 +21,8 @@ export interface CheckRequest {
   language: string;
   /** Set for a source that the user saved although its playlist has no header. */
   acceptHeaderless?: boolean;
+  /** Set when the source already has a catalogue, which a list without its categories must not replace. */
+  hasCatalogue?: boolean;
   sink: CatalogueSink;
   network: Network;
   signal: AbortSignal;
@@ -69,7 +71,7 @@ async function checkPanel(
     throw new SourceFailure(login.verdict);
   }
   context.findings.mark({ address: 'passed', login: 'passed' });
-  await importPanel(context, panel);
+  await importPanel(context, panel, request.hasCatalogue ?? false);
   const guides = new Set([typedGuide ?? [], panelAddress(panel, 'xmltv.php')].flat());
   await importGuide(context, [...guides], request.language);
 }
