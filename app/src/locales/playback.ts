@@ -80,7 +80,7 @@ export const playback = defineMessages(
         next: 'The address leads to a web page or other text. Try again later, or tell your provider.',
       },
       unsupported_format: {
-        title: '{{format}} streams cannot be played here',
+        title: '{{format}} cannot be played here',
         next: 'Open it in another player, or ask your provider for an HLS or MP4 version.',
       },
       unsupported_codec: {
@@ -187,7 +187,7 @@ export const playback = defineMessages(
         next: 'Adres bir web sayfasına ya da başka bir metne gidiyor. Daha sonra yeniden deneyin ya da sağlayıcınıza bildirin.',
       },
       unsupported_format: {
-        title: '{{format}} yayınları burada oynatılamıyor',
+        title: '{{format}} biçimi burada oynatılamıyor',
         next: 'Başka bir oynatıcıda açın ya da sağlayıcınızdan HLS veya MP4 sürümünü isteyin.',
       },
       unsupported_codec: {

@@ -81,7 +81,7 @@ test('RTSP never reaches the player, and can be handed to another', async () => 
   const given = app.native.given.length;
   await app.open(await app.find('playlist', 'RTSP camera'));
   expect(describeFailure(app.state().failure!)).toMatchObject({
-    title: 'RTSP streams cannot be played here',
+    title: 'RTSP cannot be played here',
     offersAnotherPlayer: true,
   });
   expect(app.native.given).toHaveLength(given);

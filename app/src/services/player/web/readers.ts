@@ -13,8 +13,11 @@ export type Reader = (
   emit: (event: EngineEvent) => void,
 ) => Feed;
 
+let filesOpened = 0;
+
 const readFile: Reader = (video, { url, startAtSec }) => {
-  video.src = url;
+  // Chromium keeps what an address gave for minutes, so Retry would get a provider's refusal again.
+  video.src = `${url.replace(/#.*/, '')}#${++filesOpened}`;
   if (startAtSec > 0) {
     video.currentTime = startAtSec;
   }
