@@ -16,7 +16,7 @@ interface Show {
   episodes: PackedEpisode[];
 }
 
-export function addMissing(ids: string[], more: string[]): void {
+function addMissing(ids: string[], more: string[]): void {
   more.forEach(id => ids.includes(id) || ids.push(id));
 }
 

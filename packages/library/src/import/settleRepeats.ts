@@ -4,7 +4,6 @@ import type { SqlValue } from '../model/database';
 import { fingerprint, splitTwins, type Fingerprint, type Twin } from '../rules/twins';
 import { insertRows } from '../sql/insertRows';
 import { inTransaction } from '../sql/queuedDatabase';
-import { addMissing } from './itemBatch';
 import type { Stage } from './stage';
 
 const PAGE = 500;
@@ -14,6 +13,8 @@ interface Repeat extends Twin {
   id: number;
   categories: string;
   seniority: number;
+  /** Set once a copy has brought other categories. */
+  merged?: Set<string>;
 }
 
 /** How closely a twin resembles the stream that its plain key has meant until now. */
@@ -63,13 +64,13 @@ async function rewriteRepeats({ step, generation }: Stage): Promise<void> {
   const kept: SqlValue[][] = [];
   const copies: number[] = [];
   const splitter = splitTwins<Repeat>(
-    (row, key) => kept.push([row.id, key, row.categories, row.seniority]),
+    ({ id, categories, merged, seniority }, key) =>
+      kept.push([id, key, merged ? JSON.stringify(Array.from(merged)) : categories, seniority]),
     (row, copy) => {
       copies.push(copy.id);
       if (row.categories !== copy.categories) {
-        const merged: string[] = JSON.parse(row.categories);
-        addMissing(merged, JSON.parse(copy.categories));
-        row.categories = JSON.stringify(merged);
+        const merged = (row.merged ??= new Set<string>(JSON.parse(row.categories)));
+        JSON.parse(copy.categories).forEach((id: string) => merged.add(id));
       }
     },
   );
