@@ -1,4 +1,4 @@
 export { usePictureInPicture, usePlaybackTime } from './hooks';
 export { beforeResume, type PlayTarget } from './loadPlayable';
-export { playbackPosition, stopPlayback } from './player';
+export { playbackPosition, stopPlayback, streamRequested } from './player';
 export { describeFailure, describeTrack, describeWait } from './wording';

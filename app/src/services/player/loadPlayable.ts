@@ -15,6 +15,7 @@ import { networkFor } from '@services/network/sourceNetwork';
 import { connections } from '@services/storage/connections';
 import { playerClock } from './engine';
 import type { HandedStream } from './handOver';
+import { playSettings, rememberFormat } from './playSettings';
 
 export interface PlayTarget {
   ref: PlayRef;
@@ -23,7 +24,6 @@ export interface PlayTarget {
 }
 
 const NEWER_PROGRESS_LIMIT_MS = 1500;
-const FORMAT_FACT = 'streamFormats';
 
 let fetchNewerProgress: (() => Promise<unknown>) | null = null;
 
@@ -43,34 +43,31 @@ const readProgress = async (library: Library, target: PlayTarget): Promise<Progr
 };
 
 const lookUp = async (ref: PlayRef) => {
-  const { sources, catalogue } = getLibrary();
-  const [all, item, locator, connection] = await Promise.all([
-    sources.all(),
+  const { catalogue } = getLibrary();
+  const [{ sources, preferences }, item, locator, connection] = await Promise.all([
+    playSettings(),
     catalogue.item(ref),
     catalogue.stream(ref, ref.episodeKey),
     connections.load(ref.sourceId),
   ]);
-  const source = all.find(({ id }) => id === ref.sourceId);
-  return source && item && locator ? { source, item, locator, connection } : null;
+  const settings = sources.find(({ source }) => source.id === ref.sourceId);
+  return settings && item && locator
+    ? { ...settings, preferences, item, locator, connection }
+    : null;
 };
 
 /** Gathers what the state machine needs. The addresses in it go no further than the engine. */
 export const loadPlayable = async (target: PlayTarget): Promise<Playable | Failure> => {
   const library = getLibrary();
   const { ref } = target;
-  const [found, preferences, formatFact] = await Promise.all([
-    lookUp(ref),
-    library.preferences.get(),
-    library.facts.get(FORMAT_FACT, ref.sourceId),
-  ]);
+  const found = await lookUp(ref);
   if (!found?.connection) {
     return { code: found ? 'login_missing' : 'item_missing' };
   }
-  const { source, item, locator, connection } = found;
+  const { source, formats, preferences, item, locator, connection } = found;
   const { kind, name: title } = item;
   const progress = isLiveKind(kind) ? null : await readProgress(library, target);
   const network = { ...networkFor(source.id, 'stream'), clock: playerClock };
-  const formats = JSON.parse(formatFact ?? '{}') as Record<string, string>;
   const report = source.lastCheck?.report;
   const isPanel = connection.type === 'xtream' || report?.type === 'xtream';
   const headers = streamHeaders(connection, locator, source.options);
@@ -110,13 +107,7 @@ export const loadPlayable = async (target: PlayTarget): Promise<Playable | Failu
     rememberLanguages: changes => {
       void attempt(library.preferences.change(changes));
     },
-    rememberFormat: format => {
-      if (format !== formats[kind]) {
-        formats[kind] = format;
-        // Losing it costs only one more fallback.
-        library.facts.set(FORMAT_FACT, JSON.stringify(formats), source.id).catch(() => null);
-      }
-    },
+    rememberFormat: format => rememberFormat(found, kind, format),
   };
 };
 

@@ -13,6 +13,10 @@ export interface NowPlaying extends PlaybackState {
 export const nowPlaying = observable<NowPlaying>({ ...IDLE_PLAYBACK, ref: null });
 export const playbackPosition = observable(0);
 
+/** Together they are too short to be felt as a tap that did nothing. */
+const LOOKUP_LIMIT_MS = 70;
+const FIRST_REQUEST_MS = 25;
+
 let current: { id: string; ref: PlayRef } | null = null;
 
 const publish = (state: PlaybackState): void =>
@@ -37,6 +41,25 @@ export const startPlayback = ({ ref, startAtSec }: PlayTarget): void => {
     publish(player.state);
   }
 };
+
+/** Resolves once what was asked for has gone to the engine, or sooner if the lookup is slow. */
+export const streamRequested = (): Promise<void> =>
+  new Promise(resolve => {
+    const finish = (): void => {
+      unsubscribe();
+      cancel();
+      playerClock.after(FIRST_REQUEST_MS, resolve);
+    };
+    const check = (): void => {
+      const { kind, status } = nowPlaying.get();
+      if (kind || status !== 'opening') {
+        finish();
+      }
+    };
+    const unsubscribe = nowPlaying.subscribe(check);
+    const cancel = playerClock.after(LOOKUP_LIMIT_MS, finish);
+    check();
+  });
 
 /** Saves progress and stops. It resolves once the provider's connection has been released. */
 export const stopPlayback = (): Promise<void> => {

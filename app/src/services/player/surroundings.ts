@@ -5,6 +5,7 @@ import { watchConnectivity } from '@services/network/connectivity';
 import { playerClock } from './engine';
 import { inPictureInPicture } from './pictureInPicture';
 import { nowPlaying, player, stopPlayback } from './player';
+import { refreshPlaySettings } from './playSettings';
 
 /** The app goes to the background a moment before the system says that it is a small window. */
 const PICTURE_IN_PICTURE_GRACE_MS = 1000;
@@ -36,12 +37,23 @@ const watchVisibility = (): (() => void) => {
   };
 };
 
-const stopIfSourceIsGone = async (): Promise<void> => {
-  const sources = await getLibrary().sources.all();
+const followSettings = async (): Promise<void> => {
+  const { sources } = await refreshPlaySettings();
   const { ref } = nowPlaying.get();
-  if (ref && !sources.some(({ id }) => id === ref.sourceId)) {
+  if (ref && !sources.some(({ source }) => source.id === ref.sourceId)) {
     await stopPlayback();
   }
+};
+
+const watchLibrary = (): (() => void) => {
+  // A failed read is made again, and shown, by the next play.
+  const follow = (): void => void followSettings().catch(() => null);
+  follow();
+  return getLibrary().subscribe(topic => {
+    if (topic === 'sources' || topic === 'preferences') {
+      follow();
+    }
+  });
 };
 
 /** Tells the player of the background, the network and deleted sources, until told to stop. */
@@ -49,11 +61,7 @@ export const watchSurroundings = (): (() => void) => {
   const stops = [
     watchVisibility(),
     watchConnectivity(online => online && player.networkReturned()),
-    getLibrary().subscribe(topic => {
-      if (topic === 'sources' && nowPlaying.get().ref) {
-        stopIfSourceIsGone().catch(() => null);
-      }
-    }),
+    watchLibrary(),
   ];
   return () => stops.forEach(stop => stop());
 };

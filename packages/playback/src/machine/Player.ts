@@ -61,7 +61,7 @@ export class Player {
       this.resume();
     } else {
       this.subtitlesHeld &&= isCurrent;
-      void this.begin(request, this.request ? ZAP_SETTLE_MS : 0);
+      void this.begin(request, this.request && !isCurrent ? ZAP_SETTLE_MS : 0);
     }
   }
 
