@@ -8,17 +8,22 @@ import LiveGlyph from 'lucide-static/icons/tv.svg';
 import type { ComponentType } from 'react';
 import type { Glyph } from '@components/Typography/Icon';
 import { LiveScreen, RadioScreen } from '@screens/ChannelsScreen';
+import { DeleteAccountScreen } from '@screens/DeleteAccountScreen';
 import { DetailScreen } from '@screens/DetailScreen';
+import { DevicesScreen } from '@screens/DevicesScreen';
 import { GuideScreen } from '@screens/GuideScreen';
 import { HomeScreen } from '@screens/HomeScreen';
 import { PlayerScreen } from '@screens/PlayerScreen';
+import { ScanQrScreen } from '@screens/ScanQrScreen';
 import { SearchScreen } from '@screens/SearchScreen';
 import { SettingsScreen } from '@screens/SettingsScreen';
 import { SettingsSectionScreen } from '@screens/SettingsSectionScreen';
+import { SignInScreen } from '@screens/SignInScreen';
 import { SourceFormScreen } from '@screens/SourceFormScreen';
 import { SourcesScreen } from '@screens/SourcesScreen';
+import { SupportScreen } from '@screens/SupportScreen';
 import { MoviesScreen, SeriesScreen } from '@screens/TitlesScreen';
-import { accountRoutes } from './accountRoutes';
+import { TvSignInScreen } from '@screens/TvSignInScreen';
 import type { MenuName, StackRoute } from './types';
 
 export interface MenuRoute {
@@ -48,5 +53,10 @@ export const stackRoutes: StackRoute[] = [
   { name: 'Guide', component: GuideScreen, phase: 'ready' },
   { name: 'Player', component: PlayerScreen, phase: 'ready' },
   { name: 'SettingsSection', component: SettingsSectionScreen, phase: 'ready' },
-  ...accountRoutes,
+  { name: 'SignIn', component: SignInScreen, phase: 'always' },
+  { name: 'TvSignIn', component: TvSignInScreen, phase: 'always' },
+  { name: 'ScanQr', component: ScanQrScreen, phase: 'ready' },
+  { name: 'Devices', component: DevicesScreen, phase: 'ready' },
+  { name: 'Support', component: SupportScreen, phase: 'ready' },
+  { name: 'DeleteAccount', component: DeleteAccountScreen, phase: 'ready' },
 ];

@@ -2,13 +2,12 @@ import type { ItemRef, PlayRef, Shelf } from '@iptv-player/library';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import type { AccountParams } from './accountRoutes';
 
 export type MenuName = 'Home' | 'Live' | 'Movies' | 'Series' | 'Radio' | 'Search' | 'Settings';
 export type TabParams = Record<MenuName | 'Sources', undefined>;
 export type SectionName = 'languages' | 'hidden' | 'privacy' | 'account';
 
-export type StackParams = AccountParams & {
+export type StackParams = {
   Welcome: undefined;
   Main: NavigatorScreenParams<TabParams> | undefined;
   SourceForm: { sourceId: string } | undefined;
@@ -17,6 +16,13 @@ export type StackParams = AccountParams & {
   /** `shelf` is the list that previous and next channel move along. */
   Player: { ref: PlayRef; shelf?: Shelf; startAtSec?: number };
   SettingsSection: { section: SectionName };
+  SignIn: undefined;
+  TvSignIn: undefined;
+  /** `code` comes from a TV's link. */
+  ScanQr: { code: string } | undefined;
+  Devices: undefined;
+  Support: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
@@ -25,8 +31,8 @@ export type StackRoute = {
   [Name in keyof StackParams]: {
     name: Name;
     component: ComponentType<ScreenProps<Name>>;
-    /** Whether it exists before the user is past Welcome, after, or always. */
-    phase: 'welcome' | 'ready' | 'always';
+    /** Whether it exists only once the user is past Welcome. */
+    phase: 'ready' | 'always';
   };
 }[keyof StackParams];
 

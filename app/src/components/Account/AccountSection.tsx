@@ -1,3 +1,124 @@
-import type { FC } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import UploadGlyph from 'lucide-static/icons/cloud-upload.svg';
+import SignOutGlyph from 'lucide-static/icons/log-out.svg';
+import DevicesGlyph from 'lucide-static/icons/monitor-smartphone.svg';
+import ScanGlyph from 'lucide-static/icons/scan-qr-code.svg';
+import DeleteGlyph from 'lucide-static/icons/trash-2.svg';
+import { useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Row } from '@components/Controls/Row';
+import { FailureText } from '@components/Status/FailureText';
+import { Spinner } from '@components/Status/Spinner';
+import { AppText } from '@components/Typography/AppText';
+import { useAppDispatch, useAppSelector } from '@hooks/redux';
+import { useBackendTask } from '@hooks/useBackendTask';
+import { useLibraryQuery } from '@hooks/useLibraryQuery';
+import { accountSync } from '@services/account/accountSync';
+import {
+  confirmSignOut,
+  offerUpload,
+  tellBackendGoodbye,
+  type User,
+} from '@services/account/session';
+import { backendAddress } from '@services/backend';
+import { isTv } from '@services/device';
+import { sessionEnded } from '@services/store/account/Slices';
+import { defineStyles } from '@themes/metrics';
+import { SignInButtons } from './SignInButtons';
 
-export const AccountSection: FC = () => null;
+const SignedIn: FC<User> = ({ email }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { unsent, failure } = useAppSelector(state => state.account.sync);
+  const local = useLibraryQuery('local', ['sources'], () => accountSync().localSourceIds());
+  const [upload, signOut] = [useBackendTask(), useBackendTask()];
+  const [leaving, setLeaving] = useState(false);
+
+  const leave = async (): Promise<void> => {
+    if (!(await confirmSignOut())) return;
+    setLeaving(true);
+    await tellBackendGoodbye();
+    dispatch(sessionEnded('signed_out'));
+  };
+  return (
+    <>
+      <View style={styles.words}>
+        <AppText variant="subheading">
+          {email ? t('account.signedInAs', { email }) : t('account.signedIn')}
+        </AppText>
+        <AppText tone="secondary">
+          {unsent > 0 ? t('account.unsent', { count: unsent }) : t('account.synced')}
+        </AppText>
+        {failure && <AppText tone="caution">{t(`account.error.${failure}`)}</AppText>}
+        <FailureText>{upload.failure ?? signOut.failure}</FailureText>
+      </View>
+      {!!local.data?.length && (
+        <Row
+          label={t('account.upload.row')}
+          glyph={UploadGlyph}
+          trailing={upload.busy && <Spinner />}
+          onPress={() => upload.run(offerUpload).then(local.reload)}
+        />
+      )}
+      <Row
+        label={t('account.devices.title')}
+        glyph={DevicesGlyph}
+        chevron
+        onPress={() => navigation.navigate('Devices')}
+      />
+      {!isTv && (
+        <Row
+          label={t('account.scan.row')}
+          glyph={ScanGlyph}
+          chevron
+          onPress={() => navigation.navigate('ScanQr')}
+        />
+      )}
+      <Row
+        label={t('account.signOut.action')}
+        glyph={SignOutGlyph}
+        trailing={(signOut.busy || leaving) && <Spinner />}
+        onPress={() => signOut.run(leave)}
+      />
+      <Row
+        label={t('account.deletion.title')}
+        glyph={DeleteGlyph}
+        chevron
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </>
+  );
+};
+
+export const AccountSection: FC = () => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const user = useAppSelector(state => state.account.user);
+  return (
+    <ScrollView focusable={false}>
+      {user ? (
+        <SignedIn {...user} />
+      ) : (
+        <View style={[styles.words, styles.guest]}>
+          <AppText tone="secondary">
+            {t(backendAddress() ? 'account.guestPitch' : 'account.noBackend')}
+          </AppText>
+          <SignInButtons />
+        </View>
+      )}
+    </ScrollView>
+  );
+};
+
+const useStyles = defineStyles(({ size }) => ({
+  words: {
+    gap: size(6, 10),
+    paddingHorizontal: size(16, 25),
+    paddingTop: size(8, 12),
+    paddingBottom: size(16, 24),
+  },
+  guest: { gap: size(12, 20), maxWidth: size(480, 800) },
+}));

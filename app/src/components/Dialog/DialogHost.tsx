@@ -6,6 +6,7 @@ import { Button } from '@components/Controls/Button';
 import { ChoiceRow, useRowHeight } from '@components/Controls/Row';
 import { FocusGroup } from '@components/Focus/FocusGroup';
 import { FixedList } from '@components/Lists/FixedList';
+import { Spinner } from '@components/Status/Spinner';
 import { AppText } from '@components/Typography/AppText';
 import { useBackHandler } from '@hooks/useBackHandler';
 import { useObservable } from '@hooks/useObservable';
@@ -44,7 +45,7 @@ const Actions: FC<{ dialog: OpenDialog }> = ({ dialog: { options, answer } }) =>
       <Button
         key={index}
         label={label}
-        variant={index === 0 ? 'primary' : 'outline'}
+        variant={options.length === 1 ? 'primary' : 'outline'}
         onPress={() => answer(index)}
       />
     ))}
@@ -54,7 +55,7 @@ const Actions: FC<{ dialog: OpenDialog }> = ({ dialog: { options, answer } }) =>
 const Dialog: FC<{ dialog: OpenDialog }> = ({ dialog }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { title, message, options, current, answer } = dialog;
+  const { title, message, current, answer } = dialog;
   const isList = current !== undefined;
   useBackHandler(() => answer(null));
   return (
@@ -69,13 +70,13 @@ const Dialog: FC<{ dialog: OpenDialog }> = ({ dialog }) => {
               {message}
             </AppText>
           )}
+          {dialog.busy && <Spinner large />}
           <FocusGroup style={[styles.options, isList && styles.list]}>
             {isList ? <Choices dialog={dialog} /> : <Actions dialog={dialog} />}
           </FocusGroup>
           <Button
             label={dialog.dismissLabel ?? t('common.cancel')}
-            // A lone option asks for a confirmation, which a second OK must not give by accident.
-            preferred={!isList && options.length === 1}
+            preferred={dialog.cautious}
             onPress={() => answer(null)}
             style={styles.dismiss}
           />

@@ -9,12 +9,16 @@ import type { DialogOption } from '@services/dialog';
 import { currentLanguage } from '@services/i18n';
 import { preferencesChanged } from '@services/store/preferences/Slices';
 
-/** The usual languages, and the chosen one if a stream offered a rarer one. */
+const FIRST = ['tr', 'en'];
+
+/** The app's own languages, the usual others, and the chosen one if a stream offered a rarer. */
 const trackLanguages = (chosen: string | null): DialogOption<string>[] => {
-  const usual = languageChoices(currentLanguage()).map(({ code, name }) => ({
-    label: name,
-    value: code,
-  }));
+  const usual = languageChoices(currentLanguage())
+    .sort((a, b) => FIRST.indexOf(b.code) - FIRST.indexOf(a.code))
+    .map(({ code, name }) => ({
+      label: name,
+      value: code,
+    }));
   if (!chosen || chosen === SUBTITLES_OFF || usual.some(({ value }) => value === chosen))
     return usual;
   return [{ label: languageName(chosen, currentLanguage()), value: chosen }, ...usual];

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import SupportGlyph from 'lucide-static/icons/life-buoy.svg';
 import SourcesGlyph from 'lucide-static/icons/satellite-dish.svg';
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Row } from '@components/Controls/Row';
 import { FocusGroup } from '@components/Focus/FocusGroup';
 import { Screen } from '@components/Screen/Screen';
 import type { SectionName } from '@navigations/types';
+import { backendAddress } from '@services/backend';
 import { defineStyles, useMetrics } from '@themes/metrics';
 import { palette } from '@themes/palette';
 import { SECTION_NAMES, sections } from './sections';
@@ -44,6 +46,14 @@ export const SettingsScreen: FC = () => {
                 style={wide && name === shown && styles.shown}
               />
             ))}
+            {backendAddress() !== null && (
+              <Row
+                label={t('account.support.title')}
+                glyph={SupportGlyph}
+                chevron
+                onPress={() => navigation.navigate('Support')}
+              />
+            )}
           </ScrollView>
         </FocusGroup>
         {wide && (

@@ -8,10 +8,11 @@ import { connections } from '@services/storage/connections';
 export const ensureDetails = async (
   item: ItemRef & Pick<Item, 'kind'>,
   signal: AbortSignal,
+  { again = false } = {},
 ): Promise<Verdict> => {
   const { catalogue, sources } = getLibrary();
   const saved = await catalogue.details(item);
-  if (saved && !isStale(saved.savedAt, Date.now())) return 'ok';
+  if (saved && !again && !isStale(saved.savedAt, Date.now())) return 'ok';
   const source = (await sources.all()).find(({ id }) => id === item.sourceId);
   if (!source || (await catalogue.stream(item, null))?.type === 'playlist') return 'ok';
   // A show with episodes but no details is a playlist's.

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { observable } from '@utils/observable';
 
 export interface DialogOption<Value> {
@@ -13,6 +14,9 @@ export interface DialogRequest<Value> {
   current?: Value;
   /** The words on the button that closes it, if not "Cancel". */
   dismissLabel?: string;
+  /** The remote starts on that button, so that a second OK does nothing by accident. */
+  cautious?: boolean;
+  busy?: boolean;
 }
 
 export interface OpenDialog extends DialogRequest<unknown> {
@@ -42,7 +46,20 @@ export const ask = <Value>(request: DialogRequest<Value>): Promise<Value | undef
 type Confirmation = Omit<DialogRequest<true>, 'options' | 'current'> & { action: string };
 
 export const confirm = async ({ action, ...request }: Confirmation): Promise<boolean> =>
-  (await ask({ ...request, options: [{ label: action, value: true }] })) ?? false;
+  (await ask({ ...request, cautious: true, options: [{ label: action, value: true }] })) ?? false;
+
+export const tell = (title: string, message: string): void => {
+  void ask({ title, message, options: [], dismissLabel: t('common.close') });
+};
+
+/** Shows progress until the returned function is called. Closing it leaves the work running. */
+export const showWait = (title: string): (() => void) => {
+  void ask({ title, options: [], busy: true, dismissLabel: t('common.close') });
+  const dialog = openDialog.get();
+  return () => {
+    if (openDialog.get() === dialog) dialog?.answer(null);
+  };
+};
 
 /** Shows a line that closes by itself. */
 export const notify = (text: string): void => openNotice.set({ text });

@@ -56,6 +56,7 @@ export const startCheck = (request: CheckRequest): CheckRun => {
       options,
       language: currentLanguage(),
       acceptHeaderless: refresh,
+      hasCatalogue: !replace && (await getLibrary().catalogue.importedAt(sourceId)) !== null,
       sink: download.sink,
       network: networkFor(sourceId),
       signal: cancelling.signal,

@@ -1,3 +1,110 @@
-import type { SagaIterator } from 'redux-saga';
+import { codeFromPairingLink, type ErrorCode } from '@iptv-player/contract';
+import { t } from 'i18next';
+import { buffers, eventChannel, type SagaIterator } from 'redux-saga';
+import {
+  all,
+  call,
+  delay,
+  put,
+  race,
+  select,
+  take,
+  takeEvery,
+  takeLeading,
+} from 'redux-saga/effects';
+import { navigationRef } from '@navigations/navigationRef';
+import { watchLinks } from '@services/account/links';
+import { endSession, loadUser, offerUpload, type User } from '@services/account/session';
+import { explainFailure } from '@services/account/wording';
+import { watchSessionEnd } from '@services/backend';
+import { isTv } from '@services/device';
+import { notify, openDialog } from '@services/dialog';
+import { attempt } from '@services/dialog/attempt';
+import type { RootState } from '..';
+import { pollUntil } from '../polling';
+import { entered, eraseEnded, eraseRequested, returnedToWelcome } from '../session/Slices';
+import { receiveCasts } from './CastReceiverSagas';
+import { sendCasts } from './CastSenderSagas';
+import { pairingSaga } from './PairingSagas';
+import { sessionEnded, signedIn, userLoaded } from './Slices';
+import { followSyncedSources, keepInSync } from './SyncSagas';
 
-export function* accountSaga(): SagaIterator {}
+const selectUser = (state: RootState): User | null => state.account.user;
+
+const isMenuUp = (): boolean =>
+  navigationRef.isReady() && !!navigationRef.getRootState()?.routeNames.includes('Main');
+
+function* arrive({ payload }: ReturnType<typeof signedIn>): SagaIterator {
+  const hasSource: boolean = yield select((state: RootState) => state.sources.list.length > 0);
+  yield put(userLoaded(payload));
+  yield put(entered());
+  yield call(pollUntil, isMenuUp);
+  navigationRef.navigate('Main', { screen: isTv && hasSource ? 'Home' : 'Sources' }, { pop: true });
+  yield call(() => offerUpload().catch((error: unknown) => notify(explainFailure(error))));
+}
+
+function* leave({ payload: reason }: ReturnType<typeof sessionEnded>): SagaIterator {
+  openDialog.get()?.answer(null);
+  yield put(userLoaded(null));
+  yield call(() => attempt(endSession(reason)));
+  yield put(returnedToWelcome());
+  if (reason !== 'signed_out') notify(t(`account.error.${reason}`));
+}
+
+/** What runs only while there is an account. A guest's device starts none of it. */
+function* whileSignedIn(): SagaIterator {
+  for (;;) {
+    yield put(userLoaded(yield call(loadUser)));
+    while (!(yield select(selectUser))) yield take(userLoaded.type);
+    const { erasing } = yield race({
+      running: all([call(keepInSync), call(isTv ? receiveCasts : sendCasts)]),
+      ended: take(sessionEnded.type),
+      erasing: take(eraseRequested.type),
+    });
+    yield take(erasing ? eraseEnded.type : returnedToWelcome.type);
+  }
+}
+
+/** A TV's QR code is also a link, which the phone's own camera can open. */
+function* followPairingLink(code: string): SagaIterator {
+  if (!(yield call(loadUser))) {
+    notify(t('account.scan.signInFirst'));
+    yield take(signedIn.type);
+    yield call(pollUntil, isMenuUp);
+    // After the move to Sources that follows every sign-in.
+    yield delay(200);
+  }
+  yield call(pollUntil, isMenuUp);
+  navigationRef.navigate('ScanQr', { code });
+}
+
+export function* accountSaga(): SagaIterator {
+  const refusals = eventChannel<ErrorCode>(watchSessionEnd, buffers.sliding(1));
+  const codes = eventChannel<string>(
+    emit =>
+      watchLinks(link => {
+        const code = codeFromPairingLink(link);
+        if (code) emit(code);
+      }),
+    buffers.sliding(1),
+  );
+  try {
+    yield all([
+      takeEvery(signedIn.match, arrive),
+      takeLeading(sessionEnded.match, leave),
+      takeEvery(refusals, function* (reason): SagaIterator {
+        // Signing out and erasing end the session themselves.
+        const current = ({ account, session }: RootState): boolean =>
+          !!account.user && !session.erasing;
+        if (yield select(current)) yield put(sessionEnded(reason));
+      }),
+      takeEvery(codes, followPairingLink),
+      call(followSyncedSources),
+      call(pairingSaga),
+      call(whileSignedIn),
+    ]);
+  } finally {
+    refusals.close();
+    codes.close();
+  }
+}

@@ -1,5 +1,6 @@
 import type { SagaIterator } from 'redux-saga';
 import { call, put, take, takeEvery, takeLeading } from 'redux-saga/effects';
+import { tellBackendGoodbye } from '@services/account/session';
 import { attempt } from '@services/dialog/attempt';
 import {
   eraseDevice,
@@ -51,7 +52,7 @@ export function* startUp(): SagaIterator {
 
 function* erase(): SagaIterator {
   const erased: boolean = yield call(() =>
-    attempt(Promise.all([stopChecks(), stopPlayback()]).then(eraseDevice)),
+    attempt(Promise.all([stopChecks(), stopPlayback(), tellBackendGoodbye()]).then(eraseDevice)),
   );
   if (erased) yield put(returnedToWelcome());
   yield put(eraseEnded());

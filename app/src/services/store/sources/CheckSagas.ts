@@ -2,7 +2,7 @@ import type { Source } from '@iptv-player/library';
 import type { CheckReport, Connection } from '@iptv-player/sources';
 import { t } from 'i18next';
 import type { SagaIterator, Task } from 'redux-saga';
-import { call, cancel, fork, put, select, take, takeEvery } from 'redux-saga/effects';
+import { call, cancel, fork, put, take, takeEvery } from 'redux-saga/effects';
 import { REFRESH_INTERVAL_MS } from '@configs/timings';
 import { notify } from '@services/dialog';
 import { getLibrary } from '@services/library';
@@ -12,7 +12,6 @@ import { isRefreshDue } from '@services/sourceCheck/refreshRules';
 import { connections } from '@services/storage/connections';
 import { reportCrash } from '@services/telemetry';
 import { every, onForeground, onReconnect, onTopic, signalChannel } from '../channels';
-import { selectSource } from './Selectors';
 import { checkEnded, checkHandedOver, checkProgressed, recheckRequested } from './Slices';
 
 function* showProgress(sourceId: string, { progress }: CheckRun): SagaIterator {
@@ -88,7 +87,8 @@ function* keepSourcesFresh(): SagaIterator {
 
 export function* checkSaga(): SagaIterator {
   yield takeEvery(recheckRequested.match, function* ({ payload }): SagaIterator {
-    const source: Source | undefined = yield select(selectSource, payload);
+    const sources: Source[] = yield call(() => getLibrary().sources.all());
+    const source = sources.find(({ id }) => id === payload);
     if (source) yield call(refresh, source);
   });
   yield takeEvery(checkHandedOver.match, function* ({ payload }): SagaIterator {

@@ -1,5 +1,0 @@
-import type { StackRoute } from './types';
-
-export type AccountParams = Record<never, never>;
-
-export const accountRoutes: StackRoute[] = [];

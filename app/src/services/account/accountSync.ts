@@ -1,0 +1,13 @@
+import type { AccountSync, SourceEvent } from '@iptv-player/library';
+import { backend } from '@services/backend';
+import { getLibrary } from '@services/library';
+import { connections } from '@services/storage/connections';
+import { observable } from '@utils/observable';
+
+/** What sync last did to a source. */
+export const sourceEvent = observable<SourceEvent | null>(null);
+
+let sync: AccountSync | undefined;
+
+export const accountSync = (): AccountSync =>
+  (sync ??= getLibrary().syncWith({ api: backend, connections, onSource: sourceEvent.set }));

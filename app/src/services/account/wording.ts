@@ -1,0 +1,13 @@
+import { t } from 'i18next';
+import { BackendError } from '@services/backend';
+import { reportCrash } from '@services/telemetry';
+
+/** What happened and what to do, for any failure of an account's action. */
+export const explainFailure = (error: unknown): string => {
+  if (error instanceof BackendError) return t(`account.error.${error.code}`);
+  reportCrash(error);
+  return t('account.error.unknown');
+};
+
+export const failedWith = (error: unknown, code: BackendError['code']): error is BackendError =>
+  error instanceof BackendError && error.code === code;

@@ -1,0 +1,109 @@
+import { CAST_POLL_MS, type CastAnswer, type CastCommand } from '@iptv-player/contract';
+import type { PlayRef } from '@iptv-player/library';
+import { isLiveKind } from '@iptv-player/playback';
+import { t } from 'i18next';
+import { AppState } from 'react-native';
+import type { SagaIterator, Task } from 'redux-saga';
+import { call, cancel, delay, fork, put, select, take } from 'redux-saga/effects';
+import { CAST_LOAD_MS, CAST_RELEASE_MS, CAST_START_MS, CAST_STATE_POLL_MS } from '@configs/account';
+import { navigationRef } from '@navigations/navigationRef';
+import { accountSync } from '@services/account/accountSync';
+import { listenForPush } from '@services/account/push';
+import { briefly } from '@services/account/session';
+import { backend } from '@services/backend';
+import { ensureDetails } from '@services/catalogue/details';
+import { showWait, tell } from '@services/dialog';
+import { getLibrary } from '@services/library';
+import { runOf } from '@services/sourceCheck/checkRun';
+import { every, onForeground, signalChannel } from '../channels';
+import { selectPlayback } from '../player/Selectors';
+import { pollUntil } from '../polling';
+import { recheckRequested } from '../sources/Slices';
+
+const answer = (id: string, status: CastAnswer): Promise<boolean> =>
+  backend.answerCast({ id, status }).then(
+    () => true,
+    () => false,
+  );
+
+const canPlay = async (ref: PlayRef): Promise<boolean> => {
+  const { catalogue } = getLibrary();
+  const item = await catalogue.item(ref);
+  if (item && ref.episodeKey && !(await catalogue.stream(ref, ref.episodeKey))) {
+    await ensureDetails(item, new AbortController().signal, { again: true });
+  }
+  return (await catalogue.stream(ref, ref.episodeKey)) !== null;
+};
+
+/** A TV that lacks the item syncs, and then imports the source anew. */
+function* loadItem(ref: PlayRef): SagaIterator<boolean> {
+  if (yield call(canPlay, ref)) return true;
+  yield call(briefly, accountSync().pull());
+  yield put(recheckRequested(ref.sourceId));
+  yield delay(CAST_STATE_POLL_MS);
+  const settled = async (): Promise<boolean> =>
+    !runOf(ref.sourceId) || (await getLibrary().catalogue.item(ref)) !== null;
+  yield call(pollUntil, settled, CAST_LOAD_MS, CAST_STATE_POLL_MS);
+  return yield call(canPlay, ref);
+}
+
+function* playCommand(command: CastCommand): SagaIterator {
+  const { id, sourceId, itemKey: key, itemKind, episodeKey, positionSec } = command;
+  const ref = { sourceId, key, episodeKey };
+  const endWait = showWait(t('account.cast.loading'));
+  try {
+    if (!(yield call(loadItem, ref))) {
+      tell(t('account.cast.failed'), t('account.cast.missing'));
+      return yield call(answer, id, 'failed');
+    }
+    const isReleased = (): Promise<boolean> =>
+      backend.castState({ id }).then(
+        state => state.released,
+        () => false,
+      );
+    yield call(pollUntil, isReleased, CAST_RELEASE_MS, CAST_STATE_POLL_MS / 2);
+  } finally {
+    endWait();
+  }
+
+  const startAtSec = isLiveKind(itemKind) ? undefined : positionSec;
+  navigationRef.navigate('Player', { ref, startAtSec });
+  // Until the screen has asked for it, the player's state is that of the last thing played.
+  yield delay(CAST_STATE_POLL_MS);
+  function* ending(): SagaIterator<CastAnswer | null> {
+    const { status, ref: playing }: ReturnType<typeof selectPlayback> =
+      yield select(selectPlayback);
+    if (navigationRef.getCurrentRoute()?.name !== 'Player') return 'failed';
+    if (playing?.key !== key || playing.episodeKey !== episodeKey) return null;
+    if (status === 'failed') return 'failed';
+    return status === 'playing' ? 'started' : null;
+  }
+  const status: CastAnswer | undefined = yield call(pollUntil, ending, CAST_START_MS, 100);
+  yield call(pollUntil, () => answer(id, status ?? 'failed'), CAST_START_MS, CAST_POLL_MS);
+}
+
+/** Polling is also what shows this TV as online, so it stops while the app is out of sight. */
+export function* receiveCasts(): SagaIterator {
+  const chances = signalChannel(every(CAST_POLL_MS), onForeground, listenForPush);
+  let playing: Task | undefined;
+  try {
+    for (;;) {
+      const command: CastCommand | null =
+        AppState.currentState === 'background'
+          ? null
+          : yield call(() =>
+              backend.pendingCast().then(
+                reply => reply.command,
+                () => null,
+              ),
+            );
+      if (command && (yield call(answer, command.id, 'accepted'))) {
+        if (playing) yield cancel(playing);
+        playing = yield fork(playCommand, command);
+      }
+      yield take(chances);
+    }
+  } finally {
+    chances.close();
+  }
+}

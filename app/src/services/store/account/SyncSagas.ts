@@ -1,0 +1,101 @@
+import type { SourceEvent, Topic } from '@iptv-player/library';
+import { AppState } from 'react-native';
+import { buffers, eventChannel, type SagaIterator } from 'redux-saga';
+import { all, call, delay, put, select, take } from 'redux-saga/effects';
+import { PULL_INTERVAL_MS, PUSH_GAP_MS } from '@configs/account';
+import { accountSync, sourceEvent } from '@services/account/accountSync';
+import { BackendError } from '@services/backend';
+import { clearNetworkLeftovers } from '@services/network/leftovers';
+import { beforeResume } from '@services/player';
+import { stopChecks } from '@services/sourceCheck/checkRun';
+import { reportCrash } from '@services/telemetry';
+import type { RootState } from '..';
+import {
+  every,
+  onForeground,
+  onReconnect,
+  onTopic,
+  signalChannel,
+  type Subscribe,
+} from '../channels';
+import { recheckRequested, sourceChosen } from '../sources/Slices';
+import { syncRan } from './Slices';
+
+const SYNCED_TOPICS: Topic[] = [
+  'sources',
+  'catalogue',
+  'lists',
+  'progress',
+  'preferences',
+  'subtitles',
+];
+
+/** What fails stays in the outbox, and goes with the next run. */
+const run = async (job: () => Promise<void>): Promise<ReturnType<typeof syncRan>> => {
+  const failure = await job().then(
+    () => null,
+    (error: unknown) => {
+      if (error instanceof BackendError) return error.code;
+      reportCrash(error);
+      return 'server_error' as const;
+    },
+  );
+  return syncRan({ failure, unsent: await accountSync().unsentCount() });
+};
+
+function* runOnSignals(job: () => Promise<void>, ...signals: Subscribe[]): SagaIterator {
+  const chances = signalChannel(...signals);
+  try {
+    for (;;) {
+      yield put(yield call(run, job));
+      yield delay(PUSH_GAP_MS);
+      yield take(chances);
+    }
+  } finally {
+    chances.close();
+  }
+}
+
+const everyWhileOpen: Subscribe = listener =>
+  every(PULL_INTERVAL_MS)(() => AppState.currentState !== 'background' && listener());
+
+export function* keepInSync(): SagaIterator {
+  const { sync, push, pull } = accountSync();
+  beforeResume(pull);
+  try {
+    yield all([
+      call(runOnSignals, sync, onForeground, onReconnect, everyWhileOpen),
+      call(runOnSignals, push, ...SYNCED_TOPICS.map(onTopic)),
+    ]);
+  } finally {
+    beforeResume(null);
+  }
+}
+
+/** Imports a source that another device added or changed, and clears up after one that went. */
+export function* followSyncedSources(): SagaIterator {
+  const events = eventChannel<SourceEvent>(
+    emit =>
+      sourceEvent.subscribe(() => {
+        const event = sourceEvent.get();
+        if (event) emit(event);
+      }),
+    buffers.expanding(),
+  );
+  try {
+    for (;;) {
+      const event: SourceEvent = yield take(events);
+      const { type, sourceId } = event;
+      if (type !== 'added') yield call(stopChecks, sourceId);
+      if (type === 'added' || type === 'reconnected') yield put(recheckRequested(sourceId));
+      if (type === 'removed') yield call(clearNetworkLeftovers, sourceId);
+      if (type !== 'merged') continue;
+      const shown: boolean = yield select(
+        (state: RootState) => state.sources.chosenId === sourceId,
+      );
+      if (shown) yield put(sourceChosen(event.into));
+    }
+  } finally {
+    events.close();
+  }
+}
