@@ -99,6 +99,11 @@ export const ALLOWED: AllowLists = {
        reactnavigation.org redux-toolkit.js.org redux.js.org`,
       "A help link in a library's error message",
     ),
+    ...each(
+      `bugzilla.mozilla.org css-infos.net cssdot.ru developer.mozilla.org drafts.csswg.org
+       drafts.fxtf.org help.dottoro.com msdn.microsoft.com phrogz.net webkit.org www.sitepoint.com`,
+      "A reference in the CSS tables that the QR code library's SVG support brings",
+    ),
   },
   guardedHermesGaps: {
     '@exodus/bytes Buffer': TESTED_FIRST,
@@ -120,6 +125,8 @@ export const ALLOWED: AllowLists = {
     'i18next Intl.RelativeTimeFormat': 'Only in the relativetime formatter, which no string uses',
     'immer Iterator': TESTED_FIRST,
     'media-captions document': 'Only in its renderer; the app uses the parser',
+    'jpeg-js Buffer': 'The app only decodes, with useTArray',
+    'qrcode document': 'Only in the canvas renderer; the app draws SVG',
     'react-hook-form crypto': TESTED_FIRST,
     'react-native-reanimated document': WEB_ONLY,
     'react-native-reanimated location': WEB_ONLY,
