@@ -17,8 +17,7 @@ export const useShow = ({ sourceId, key }: ItemRef): ShowState => {
   const { history = [], nextKey } =
     useLibraryQuery(show, ['progress', 'details'], async ({ progress }) => ({
       history: await progress.ofShow(show),
-      nextKey: (await progress.continueWatching(sourceId)).find(entry => entry.key === key)
-        ?.episodeKey,
+      nextKey: (await progress.upNext(show))?.episodeKey,
     })).data ?? {};
 
   const episode =
