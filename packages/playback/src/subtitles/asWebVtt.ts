@@ -1,8 +1,8 @@
 const STAMP = String.raw`(?:(\d{1,2}):)?(\d{1,2}):(\d{1,2})(?:[,.](\d{1,3})\d*|:(\d{3}))?`;
 const TIMING = new RegExp(String.raw`^${STAMP}\s*(?:--?|[–—])>\s*${STAMP}(?:\s|$)`);
 const COUNTER = /^\d+$/;
-/** Left inside a text when files are joined, or at its end by old editors. */
-const STRAY_MARKS = /\ufeff|\x1a$/g; // eslint-disable-line no-control-regex
+/** Left by joining files, by exports and by old editors. */
+const STRAY_MARKS = /[\ufeff\0\x1a]/g; // eslint-disable-line no-control-regex
 
 const stamp = ([hours, minutes, seconds, fraction, afterColon]: (string | undefined)[]): string =>
   `${[hours, minutes, seconds].map(part => (part ?? '').padStart(2, '0')).join(':')}.${fraction ?? afterColon ?? 0}`;
@@ -14,6 +14,7 @@ const stamp = ([hours, minutes, seconds, fraction, afterColon]: (string | undefi
 export function asWebVtt(text: string): string {
   const lines = text
     .replace(STRAY_MARKS, '')
+    .replace(/\u00a0/g, ' ')
     .trim()
     .split(/\r{0,2}\n|\r/)
     .map(line => line.trim());

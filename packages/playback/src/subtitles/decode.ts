@@ -2,6 +2,9 @@ import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { decoderFor, packingOf } from '@iptv-player/sources';
 import { enforceSubtitleSize, SubtitleError } from './problem';
 
+/** With no byte-order mark, UTF-16 can pass for UTF-8 with a NUL inside each time. */
+const UNMARKED_UTF_16 = /\d\0:/;
+
 export interface SubtitleFile {
   bytes: Uint8Array;
   contentType: string | null;
@@ -15,8 +18,12 @@ export function decodeSubtitles(file: SubtitleFile, pickedEncoding: string | nul
   }
   const { encoding } = decoderFor(file.bytes, pickedEncoding, file.contentType);
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(file.bytes);
+    const text = new TextDecoder(encoding, { fatal: true }).decode(file.bytes);
+    if (!UNMARKED_UTF_16.test(text)) {
+      return text;
+    }
   } catch {
-    throw new SubtitleError('encoding');
+    // The same answer as below.
   }
+  throw new SubtitleError('encoding');
 }

@@ -23,6 +23,7 @@ describe('reading', () => {
     ['old Mac line ends', SRT.replace(/\n/g, '\r')],
     ['spaces at line ends', SRT.replace(/\n/g, ' \t\n')],
     ['a blank after every line', SRT.replace(/\n/g, '\n\n')],
+    ['no-break spaces', SRT.replace(/ /g, '\u00a0')],
     ['no blank between cues', SRT.replace('\n\n', '\n')],
     ['a title above', `My film\n\n${SRT}`],
     ['no counters', SRT.replace(/^[12]\n/gm, '')],
@@ -92,6 +93,7 @@ describe('decoding', () => {
 
   test('names the cause when it cannot', () => {
     expect(() => decode(turkish)).toThrow('encoding');
+    expect(() => decode(Buffer.from('00:ş', 'utf16le'))).toThrow('encoding');
     expect(() => decode(Buffer.from('PK\x03\x04...'))).toThrow('packed');
     expect(() => decode(new Uint8Array(2 * 1024 * 1024 + 1))).toThrow('too_large');
   });
