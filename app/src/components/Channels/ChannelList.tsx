@@ -1,6 +1,7 @@
 import type { Item, Shelf } from '@iptv-player/library';
 import { useCallback, type FC } from 'react';
 import { ShelfList, type RenderItem } from '@components/Lists/ShelfList';
+import { useFirstFocus } from '@hooks/useFirstFocus';
 import { useStableCallback } from '@hooks/useStableCallback';
 import { useMetrics } from '@themes/metrics';
 import { ChannelRow, channelRowHeight } from './ChannelRow';
@@ -9,20 +10,24 @@ interface Props {
   shelf: Shelf;
   /** Marked, and kept in view. */
   playingKey?: string | null;
+  /** On TV, the focus starts on the playing row. */
+  focusPlaying?: boolean;
   onSelect(channel: Item): void;
 }
 
-export const ChannelList: FC<Props> = ({ shelf, playingKey, onSelect }) => {
+export const ChannelList: FC<Props> = ({ shelf, playingKey, focusPlaying = false, onSelect }) => {
+  const firstFocus = useFirstFocus(focusPlaying);
   const select = useStableCallback(onSelect);
   const renderItem = useCallback<RenderItem>(
     channel => (
       <ChannelRow
         channel={channel}
         playing={!!channel && channel.key === playingKey}
+        playingFocus={firstFocus}
         onSelect={select}
       />
     ),
-    [playingKey, select],
+    [playingKey, firstFocus, select],
   );
   return (
     <ShelfList

@@ -8,6 +8,7 @@ import { Picture } from '@components/Picture/Picture';
 import { ProgressBar } from '@components/Status/ProgressBar';
 import { AppText } from '@components/Typography/AppText';
 import { Icon } from '@components/Typography/Icon';
+import type { FirstFocus } from '@hooks/useFirstFocus';
 import { useNowNext } from '@hooks/useNowNext';
 import { showItemMenu } from '@services/catalogue/itemMenu';
 import { formatTime } from '@services/i18n/format';
@@ -20,10 +21,11 @@ export const channelRowHeight = ({ line, size }: Metrics): number =>
 interface Props {
   channel: Item | undefined;
   playing: boolean;
+  playingFocus?: FirstFocus;
   onSelect(channel: Item): void;
 }
 
-export const ChannelRow: FC<Props> = ({ channel, playing, onSelect }) => {
+export const ChannelRow: FC<Props> = ({ channel, playing, playingFocus, onSelect }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const onAir = useNowNext(channel);
@@ -35,6 +37,7 @@ export const ChannelRow: FC<Props> = ({ channel, playing, onSelect }) => {
       label={channel?.name ?? t('common.loading')}
       accessibilityHint={[now?.title, t('browse.actions.hint')].filter(Boolean).join('. ')}
       aria-selected={playing}
+      {...(playing && playingFocus)}
       onPress={() => channel && onSelect(channel)}
       onLongPress={() => channel && showItemMenu(channel)}
       style={[styles.row, playing && styles.playing]}>

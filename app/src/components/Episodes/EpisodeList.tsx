@@ -5,6 +5,7 @@ import { FlatList, ScrollView } from 'react-native';
 import { Tab } from '@components/Controls/Tab';
 import { FocusGroup } from '@components/Focus/FocusGroup';
 import { FixedList } from '@components/Lists/FixedList';
+import { useFirstFocus } from '@hooks/useFirstFocus';
 import { useShow } from '@hooks/useShow';
 import { defineStyles, useMetrics } from '@themes/metrics';
 import { EpisodeRow, episodeRowHeight } from './EpisodeRow';
@@ -12,13 +13,22 @@ import { EpisodeRow, episodeRowHeight } from './EpisodeRow';
 interface Props {
   show: ItemRef;
   playingKey?: string | null;
+  /** On TV, the focus starts on the playing row. */
+  focusPlaying?: boolean;
   onSelect(episode: Episode): void;
   /** Scrolls with the episodes, above the seasons. */
   header?: ReactElement;
 }
 
 /** Seasons and their episodes, opening at the one being watched. */
-export const EpisodeList: FC<Props> = ({ show, playingKey, onSelect, header }) => {
+export const EpisodeList: FC<Props> = ({
+  show,
+  playingKey,
+  focusPlaying = false,
+  onSelect,
+  header,
+}) => {
+  const firstFocus = useFirstFocus(focusPlaying);
   const styles = useStyles();
   const { t } = useTranslation();
   const rowHeight = episodeRowHeight(useMetrics());
@@ -59,6 +69,7 @@ export const EpisodeList: FC<Props> = ({ show, playingKey, onSelect, header }) =
         episode={episode}
         progress={history.find(({ episodeKey }) => episodeKey === episode.key)}
         playing={episode.key === playingKey}
+        playingFocus={firstFocus}
         onPress={() => {
           setChosenSeason(episode.season);
           onSelect(episode);

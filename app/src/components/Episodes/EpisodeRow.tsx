@@ -9,6 +9,7 @@ import { Picture } from '@components/Picture/Picture';
 import { ProgressBar } from '@components/Status/ProgressBar';
 import { AppText } from '@components/Typography/AppText';
 import { Icon } from '@components/Typography/Icon';
+import type { FirstFocus } from '@hooks/useFirstFocus';
 import { joinFacts, wholeMinutes } from '@services/catalogue/wording';
 import { defineStyles, type Metrics } from '@themes/metrics';
 import { palette } from '@themes/palette';
@@ -21,10 +22,18 @@ interface Props {
   episode: Episode;
   progress: Progress | undefined;
   playing: boolean;
+  playingFocus?: FirstFocus;
   onPress(): void;
 }
 
-export const EpisodeRow: FC<Props> = ({ sourceId, episode, progress, playing, onPress }) => {
+export const EpisodeRow: FC<Props> = ({
+  sourceId,
+  episode,
+  progress,
+  playing,
+  playingFocus,
+  onPress,
+}) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const { season, number, title, plot, image, durationSec } = episode;
@@ -43,6 +52,7 @@ export const EpisodeRow: FC<Props> = ({ sourceId, episode, progress, playing, on
       label={`${place} ${title}`}
       accessibilityHint={facts}
       aria-selected={playing}
+      {...(playing && playingFocus)}
       onPress={onPress}
       style={[styles.row, playing && styles.playing]}>
       <View>

@@ -10,6 +10,7 @@ export const Lineup: FC<{ watching: Watching; onSelect?(): void }> = ({ watching
     <ChannelList
       shelf={shelf}
       playingKey={ref.key}
+      focusPlaying
       onSelect={channel => {
         watching.playChannel(channel);
         onSelect?.();
@@ -19,6 +20,7 @@ export const Lineup: FC<{ watching: Watching; onSelect?(): void }> = ({ watching
     <EpisodeList
       show={{ sourceId: ref.sourceId, key: ref.key }}
       playingKey={ref.episodeKey}
+      focusPlaying
       onSelect={episode => {
         watching.playEpisode(episode);
         onSelect?.();
