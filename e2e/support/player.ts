@@ -20,7 +20,7 @@ export async function expectMoving(page: Page): Promise<void> {
   }).toPass({ timeout: 30_000 });
 }
 
-/** Goes to an exact moment, which no finger could. */
+/** Moves a playing video on, as if that much had been watched. */
 export const jumpTo = (page: Page, seconds: number): Promise<void> =>
   video(page).evaluate((element: HTMLVideoElement, to) => {
     element.currentTime = to;
@@ -33,6 +33,15 @@ export async function tapControl(page: Page, name: string): Promise<void> {
     if (await picture.isVisible()) await picture.click({ timeout: 2000 });
     await button(page, name).click({ timeout: 2000 });
   }).toPass({ timeout: 30_000 });
+}
+
+/** Pauses at a multiple of ten seconds, by the player's own buttons. */
+export async function pauseAt(page: Page, seconds: number): Promise<void> {
+  await tapControl(page, 'Pause');
+  const stepsBack = Math.ceil((await positionOf(page)) / 10) + 1;
+  await button(page, 'Back 10 seconds').click({ clickCount: stepsBack });
+  for (let at = 0; at < seconds; at += 10) await button(page, 'Forward 10 seconds').click();
+  await expect.poll(() => positionOf(page)).toBe(seconds);
 }
 
 export async function playTitle(page: Page, tab: 'Movies' | 'Series', name: string): Promise<void> {
