@@ -33,7 +33,7 @@ export const player = defineMessages(
       downloaded: 'Downloaded',
       linked: 'Subtitles from a link',
       encoding: 'Text encoding',
-      encodingUnset: 'Choose',
+      encodingHint: 'Change it if some letters look wrong',
       turkishEncoding: 'Turkish (windows-1254)',
     },
     delay: {
@@ -65,6 +65,7 @@ export const player = defineMessages(
       submit: 'Download',
     },
     downloading: 'Downloading subtitles…',
+    restoreFailed: 'Your subtitles could not be loaded. Open Audio and subtitles to see why.',
     trouble: {
       offline: 'No connection. Connect and try again.',
       unreachable: 'That site cannot be reached. Check the link and try again.',
@@ -113,7 +114,7 @@ export const player = defineMessages(
       downloaded: 'İndirildi',
       linked: 'Bağlantıdan eklenen altyazı',
       encoding: 'Metin kodlaması',
-      encodingUnset: 'Seçin',
+      encodingHint: 'Bazı harfler bozuk görünüyorsa değiştirin',
       turkishEncoding: 'Türkçe (windows-1254)',
     },
     delay: {
@@ -145,6 +146,7 @@ export const player = defineMessages(
       submit: 'İndir',
     },
     downloading: 'Altyazı indiriliyor…',
+    restoreFailed: 'Altyazınız yüklenemedi. Nedenini Ses ve altyazı menüsünde görebilirsiniz.',
     trouble: {
       offline: 'Bağlantı yok. İnternete bağlanıp yeniden deneyin.',
       unreachable: 'Siteye ulaşılamıyor. Bağlantıyı kontrol edip yeniden deneyin.',

@@ -10,6 +10,7 @@ import { useMetrics } from '@themes/metrics';
 import { RemoteControls } from './Controls/RemoteControls';
 import { TOUCH_BAR_HEIGHT, TouchControls } from './Controls/TouchControls';
 import { RadioFace } from './Overlays/RadioFace';
+import { ResumedNotice } from './Overlays/ResumedNotice';
 import { SubtitleOverlay } from './Overlays/SubtitleOverlay';
 import { UpNext } from './Overlays/UpNext';
 import { FailureOverlay, WaitOverlay } from './PlaybackStatus';
@@ -55,12 +56,6 @@ export const Stage: FC<Props> = ({ watching, subtitles, screen, panelOpen, openP
     <View style={full ? styles.fill : { height }}>
       <VideoSurface style={StyleSheet.absoluteFill} />
       {radio && item && <RadioFace station={item} />}
-      <SubtitleOverlay
-        subtitles={subtitles}
-        pictureHeight={pictureHeight}
-        bottom={Math.max(subtitleFloor, mode === 'hidden' || covered ? 0 : controlsHeight)}
-        right={covered ? size(...PANEL_WIDTH) : 0}
-      />
       <FocusGroup active={!covered} style={styles.fill}>
         <FailureOverlay takesFocus {...notice} />
         {upNext && (
@@ -73,7 +68,16 @@ export const Stage: FC<Props> = ({ watching, subtitles, screen, panelOpen, openP
         )}
         {isTv ? <RemoteControls {...controls} /> : <TouchControls {...controls} screen={screen} />}
       </FocusGroup>
+      {!interrupted && (
+        <SubtitleOverlay
+          subtitles={subtitles}
+          pictureHeight={pictureHeight}
+          bottom={Math.max(subtitleFloor, mode === 'hidden' || covered ? 0 : controlsHeight)}
+          right={covered ? size(...PANEL_WIDTH) : 0}
+        />
+      )}
       <WaitOverlay />
+      <ResumedNotice />
     </View>
   );
 };

@@ -2,6 +2,7 @@ import type { Item } from '@iptv-player/library';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { Picture } from '@components/Picture/Picture';
 import { Heading, NowAndNext } from '@components/Player/Heading';
 import { Lineup } from '@components/Player/Lineup';
 import type { Watching } from '@components/Player/types';
@@ -22,8 +23,15 @@ const FilmFacts: FC<{ film: Item }> = ({ film }) => {
   });
   return (
     <ScrollView contentContainerStyle={styles.facts}>
-      {!!facts && <AppText tone="secondary">{facts}</AppText>}
-      <AppText>{details?.plot ?? film.plot}</AppText>
+      <Picture uri={film.image} sourceId={film.sourceId} name={film.name} style={styles.poster} />
+      <View style={styles.words}>
+        {!!facts && (
+          <AppText variant="caption" tone="secondary">
+            {facts}
+          </AppText>
+        )}
+        <AppText>{details?.plot ?? film.plot}</AppText>
+      </View>
     </ScrollView>
   );
 };
@@ -46,10 +54,18 @@ export const Below: FC<{ watching: Watching; covered: boolean }> = ({ watching, 
   );
 };
 
-const useStyles = defineStyles(({ gutter }) => ({
+const useStyles = defineStyles(({ gutter, wide }) => ({
   below: { flex: 1 },
   header: { gap: 8, paddingHorizontal: gutter, paddingTop: 14, paddingBottom: 4 },
   ruled: { paddingBottom: 14, borderBottomWidth: 1, borderColor: palette.hairline },
   row: { flexDirection: 'row' },
-  facts: { gap: 12, paddingHorizontal: gutter, paddingBottom: gutter },
+  facts: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: gutter,
+    padding: gutter,
+    paddingTop: 10,
+  },
+  poster: { width: wide ? 160 : 104, aspectRatio: 2 / 3 },
+  words: { flex: 1, gap: 8 },
 }));

@@ -17,7 +17,7 @@ export const PlayerScreen: FC<ScreenProps<'Player'>> = props => {
   const { route, navigation } = props;
   const watching = useWatching(props);
   // First, because a new item resets what the subtitles then ask of the player.
-  usePlayRoute(route.params, watching.shelf?.kind);
+  usePlayRoute(route.params, watching.shelf);
   const subtitles = useDownloadedSubtitles(watching.ref);
   const screen = useFullScreen();
   const { top, bottom } = useSafeAreaInsets();

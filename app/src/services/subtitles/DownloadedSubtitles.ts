@@ -8,8 +8,10 @@ import {
   type Cue,
   type SubtitleFile,
 } from '@iptv-player/playback';
+import { t } from 'i18next';
 import debounce from 'lodash.debounce';
 import { sessionToken } from '@services/backend';
+import { notify } from '@services/dialog';
 import { attempt } from '@services/dialog/attempt';
 import { getLibrary } from '@services/library';
 import { networkFor } from '@services/network/sourceNetwork';
@@ -103,6 +105,11 @@ export class DownloadedSubtitles {
     this.save();
   }
 
+  /** Forgets the last failure, before another way is tried. */
+  clearTrouble(): void {
+    if (this.state.get().trouble) this.change({ trouble: null, rereadable: false });
+  }
+
   setDelay(wantedMs: number): void {
     const { choice } = this.state.get();
     if (!choice) return;
@@ -133,6 +140,7 @@ export class DownloadedSubtitles {
     } else if (stored?.onlineId && (await sessionToken.load())) {
       // Only with an account: a guest's device never contacts the backend unasked.
       if (isWanted()) await this.fetchOnline({ ...stored, onlineId: stored.onlineId });
+      if (isWanted() && this.state.get().trouble) notify(t('player.restoreFailed'));
     } else if (isWanted()) {
       this.change(NOTHING);
     }

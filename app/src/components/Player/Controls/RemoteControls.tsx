@@ -1,5 +1,5 @@
 import CaptionsGlyph from 'lucide-static/icons/captions.svg';
-import { useState, type FC } from 'react';
+import { useEffect, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Focusable } from '@components/Focus/Focusable';
@@ -35,6 +35,8 @@ export const RemoteControls: FC<ControlsProps> = props => {
   const radio = shelf?.kind === 'radio';
   const hasButtons = mode === 'controls' && !interrupted;
   const armed = !interrupted && (!hasButtons || barFocused);
+  // A hidden control is not always told that it lost the focus.
+  useEffect(() => setBarFocused(false), [hasButtons, covered]);
   usePlayerKeys({ ...props, seeking, seeks: armed && !shelf });
 
   return (

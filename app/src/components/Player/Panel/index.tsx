@@ -1,6 +1,6 @@
 import BackGlyph from 'lucide-static/icons/chevron-left.svg';
 import CloseGlyph from 'lucide-static/icons/x.svg';
-import type { FC } from 'react';
+import type { Dispatch, FC, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,7 +25,7 @@ interface Props {
   subtitles: DownloadedSubtitles;
   /** Beside a full-screen picture, or else below it. Either way the picture stays in view. */
   beside: boolean;
-  onPage(page: PanelPage | null): void;
+  onPage: Dispatch<SetStateAction<PanelPage | null>>;
 }
 
 export const Panel: FC<Props> = ({ page, watching, subtitles, beside, onPage }) => {
@@ -35,7 +35,12 @@ export const Panel: FC<Props> = ({ page, watching, subtitles, beside, onPage }) 
   const insets = useSafeAreaInsets();
   const isInner = page === 'search' || page === 'link';
   const close = (): void => onPage(null);
-  const toTracks = (): void => onPage('tracks');
+  // A download can end after its page was left, and must not bring the panel back.
+  const toTracks = (): void => onPage(current => (current === page ? 'tracks' : current));
+  const openInner = (inner: PanelPage): void => {
+    subtitles.clearTrouble();
+    onPage(inner);
+  };
   useBackHandler(isInner ? toTracks : close);
 
   const listTitle = watching.shelf ? 'player.channels' : 'player.episodes';
@@ -54,7 +59,12 @@ export const Panel: FC<Props> = ({ page, watching, subtitles, beside, onPage }) 
         aria-label={title}
         behavior="padding"
         enabled={!isTv}
-        style={[styles.panel, place, { paddingRight: insets.right }]}>
+        style={[
+          styles.panel,
+          page === 'list' && styles.listPanel,
+          place,
+          { paddingRight: insets.right },
+        ]}>
         <View style={[styles.header, isInner && !isTv && styles.headerWithBack]}>
           {isInner && !isTv && (
             <IconButton glyph={BackGlyph} label={t('player.tracks.title')} onPress={toTracks} />
@@ -73,7 +83,7 @@ export const Panel: FC<Props> = ({ page, watching, subtitles, beside, onPage }) 
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}>
               {page === 'tracks' && (
-                <TracksPage subtitles={subtitles} live={!!watching.shelf} onPage={onPage} />
+                <TracksPage subtitles={subtitles} live={!!watching.shelf} onPage={openInner} />
               )}
               {page === 'search' && (
                 <SearchPage watching={watching} subtitles={subtitles} onDone={toTracks} />
@@ -89,6 +99,8 @@ export const Panel: FC<Props> = ({ page, watching, subtitles, beside, onPage }) 
 
 const useStyles = defineStyles(({ size }) => ({
   panel: { position: 'absolute', right: 0, bottom: 0, backgroundColor: palette.panel },
+  // The playing row is marked in the panel's usual colour.
+  listPanel: { backgroundColor: palette.ground },
   fill: { flex: 1 },
   header: {
     flexDirection: 'row',

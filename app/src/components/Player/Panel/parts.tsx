@@ -85,7 +85,8 @@ export const DownloadOutcome: FC<OutcomeProps> = ({ subtitles, onCured }) => {
       {rereadable && (trouble || (shown && !onCured)) && (
         <Row
           label={title}
-          value={encoding ?? t('player.tracks.encodingUnset')}
+          value={encoding ?? undefined}
+          hint={trouble || encoding ? undefined : t('player.tracks.encodingHint')}
           chevron
           preferred={!!trouble}
           onPress={pickEncoding}
