@@ -11,7 +11,9 @@ export const useOpenPlayer = (): ((params: StackParams['Player']) => void) => {
   const navigation = useNavigation();
   return useCallback(
     params => {
-      dispatch(playRequested({ ref: params.ref, startAtSec: params.startAtSec }));
+      dispatch(
+        playRequested({ ref: params.ref, startAtSec: params.startAtSec, aheadOfScreen: true }),
+      );
       void streamRequested().then(() => navigation.navigate('Player', params));
     },
     [dispatch, navigation],

@@ -1,5 +1,4 @@
 import { resumePosition, type Item } from '@iptv-player/library';
-import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -9,6 +8,7 @@ import { Artwork } from '@components/Picture/Artwork';
 import { AppText } from '@components/Typography/AppText';
 import { useDetails } from '@hooks/useDetails';
 import { useLibraryQuery } from '@hooks/useLibraryQuery';
+import { useOpenPlayer } from '@hooks/useOpenPlayer';
 import { useShow } from '@hooks/useShow';
 import { joinFacts, titleFacts } from '@services/catalogue/wording';
 import { isTv } from '@services/device';
@@ -19,7 +19,7 @@ import { DetailsStatus } from './DetailsStatus';
 export const TitlePage: FC<{ item: Item }> = ({ item }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPlayer = useOpenPlayer();
   const { sourceId, key, name } = item;
   const isShow = item.kind === 'series';
   const detailsState = useDetails(item);
@@ -30,7 +30,7 @@ export const TitlePage: FC<{ item: Item }> = ({ item }) => {
   ).data;
 
   const play = (episodeKey: string | null, fromStart = false): void =>
-    navigation.navigate('Player', {
+    openPlayer({
       ref: { sourceId, key, episodeKey },
       startAtSec: fromStart ? 0 : undefined,
     });

@@ -6,8 +6,14 @@ import {
   type Failure,
   type Playable,
 } from '@iptv-player/playback';
-import { fetchAccount, streamAddress, streamHeaders } from '@iptv-player/sources';
+import {
+  fetchAccount,
+  streamAddress,
+  streamHeaders,
+  type StreamLocator,
+} from '@iptv-player/sources';
 
+import { ensureDetails } from '@services/catalogue/details';
 import { attempt } from '@services/dialog/attempt';
 import { getLibrary } from '@services/library';
 import { noteHost } from '@services/network/hosts';
@@ -21,6 +27,8 @@ export interface PlayTarget {
   ref: PlayRef;
   /** Left out, it resumes where that is on offer. */
   startAtSec?: number;
+  /** The screen about to open will ask again, which must not count as a retry or a seek. */
+  aheadOfScreen?: boolean;
 }
 
 const NEWER_PROGRESS_LIMIT_MS = 1500;
@@ -42,12 +50,22 @@ const readProgress = async (library: Library, target: PlayTarget): Promise<Progr
   return library.progress.get(target.ref);
 };
 
-const lookUp = async (ref: PlayRef) => {
+/** A panel's episodes are fetched on demand, so one sent from another device may not be here yet. */
+const findStream = async (ref: PlayRef): Promise<StreamLocator | null> => {
   const { catalogue } = getLibrary();
+  const saved = await catalogue.stream(ref, ref.episodeKey);
+  if (saved || ref.episodeKey === null) {
+    return saved;
+  }
+  await ensureDetails({ ...ref, kind: 'series' }, new AbortController().signal);
+  return catalogue.stream(ref, ref.episodeKey);
+};
+
+const lookUp = async (ref: PlayRef) => {
   const [{ sources, preferences }, item, locator, connection] = await Promise.all([
     playSettings(),
-    catalogue.item(ref),
-    catalogue.stream(ref, ref.episodeKey),
+    getLibrary().catalogue.item(ref),
+    findStream(ref),
     connections.load(ref.sourceId),
   ]);
   const settings = sources.find(({ source }) => source.id === ref.sourceId);

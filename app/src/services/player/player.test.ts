@@ -52,6 +52,12 @@ test('a panel’s channel goes straight to the player in its format, and not int
   expect(JSON.stringify(app.store.getState())).not.toContain(password);
 });
 
+test('an episode plays on a device that has never opened its show', async () => {
+  const { id } = SAMPLES.show.episodes[0]!;
+  await app.open({ ...(await app.find('panel', SAMPLES.show.name)), episodeKey: `episode:${id}` });
+  expect(app.native.source?.uri).toMatch(new RegExp(`/series/.*/${id}\\.mp4$`));
+});
+
 test('an entry’s own headers are ones that its provider accepts', async () => {
   await app.open(await app.find('playlist', 'Needs headers'));
   const { uri, headers } = app.native.source!;
@@ -75,6 +81,16 @@ test.each([
   });
   expect(describeFailure(app.state().failure!).title).toBe(title);
   expect(app.native.source).toBeNull();
+});
+
+test('the screen’s repeat of a request that has already failed is no second try', async () => {
+  const ref = await app.find('playlist', 'DRM protected');
+  app.store.dispatch(actions.playRequested({ ref, aheadOfScreen: true }));
+  await until(() => app.state().status === 'failed');
+  app.store.dispatch(actions.playRequested({ ref }));
+  expect(app.state().status).toBe('failed');
+  app.store.dispatch(actions.playRequested({ ref }));
+  expect(app.state().status).toBe('opening');
 });
 
 test('RTSP never reaches the player, and can be handed to another', async () => {

@@ -17,7 +17,7 @@ export const playbackPosition = observable(0);
 const LOOKUP_LIMIT_MS = 70;
 const FIRST_REQUEST_MS = 25;
 
-let current: { id: string; ref: PlayRef } | null = null;
+let current: { id: string; ref: PlayRef; expectsRepeat: boolean } | null = null;
 
 const publish = (state: PlaybackState): void =>
   nowPlaying.set({ ...state, ref: current?.ref ?? null });
@@ -28,11 +28,16 @@ export const player = new Player(engine, playerClock, {
   position: playbackPosition.set,
 });
 
-export const startPlayback = ({ ref, startAtSec }: PlayTarget): void => {
+export const startPlayback = ({ ref, startAtSec, aheadOfScreen = false }: PlayTarget): void => {
   const { sourceId, key, episodeKey } = ref;
   const id = JSON.stringify([sourceId, key, episodeKey]);
   if (id !== current?.id) {
-    current = { id, ref: { sourceId, key, episodeKey } };
+    current = { id, ref: { sourceId, key, episodeKey }, expectsRepeat: false };
+  }
+  const isRepeat = current.expectsRepeat;
+  current.expectsRepeat = aheadOfScreen;
+  if (isRepeat) {
+    return;
   }
   const target = { ref: current.ref, startAtSec };
   player.play({ id, startAtSec, load: () => loadPlayable(target) });

@@ -21,15 +21,21 @@ const watchVisibility = (): (() => void) => {
     }
   };
   const subscription = AppState.addEventListener('change', state => {
-    isBehind = state === 'background';
-    review();
-    if (state === 'active') {
-      player.cameToFront();
-    } else {
+    if (state !== 'active') {
       player.saveProgress();
+    } else if (isBehind) {
+      player.cameToFront();
+    }
+    // iOS passes through `inactive` on its way in and out.
+    isBehind = state === 'background' || (isBehind && state !== 'active');
+    review();
+  });
+  const unsubscribe = inPictureInPicture.subscribe(() => {
+    review();
+    if (inPictureInPicture.get()) {
+      player.cameToFront();
     }
   });
-  const unsubscribe = inPictureInPicture.subscribe(review);
   return () => {
     subscription.remove();
     unsubscribe();
@@ -47,11 +53,11 @@ const followSettings = async (): Promise<void> => {
 
 const watchLibrary = (): (() => void) => {
   // A failed read is made again, and shown, by the next play.
-  const follow = (): void => void followSettings().catch(() => null);
-  follow();
+  const follow = (): Promise<unknown> => followSettings().catch(() => null);
+  void follow();
   return getLibrary().subscribe(topic => {
     if (topic === 'sources' || topic === 'preferences') {
-      follow();
+      void follow();
     }
   });
 };

@@ -31,6 +31,7 @@ export class Player {
   private loading: AbortController | null = null;
   private viewing: Viewing | null = null;
   private subtitlesHeld = false;
+  private isOutOfSight = false;
 
   constructor(
     engine: VideoEngine,
@@ -82,7 +83,12 @@ export class Player {
   }
 
   pause(): void {
-    this.halt(true);
+    if (this.viewing) {
+      this.viewing.pause(true);
+    } else if (this.state.status === 'opening') {
+      this.loading?.abort();
+      this.publish({ status: 'paused' });
+    }
   }
 
   resume(): void {
@@ -119,25 +125,23 @@ export class Player {
 
   networkReturned(): void {
     this.viewing?.networkReturned();
+    this.keepQuietOutOfSight();
   }
 
-  /** Nothing of the app can be seen. Only radio plays on. */
+  /** Nothing of the app can be seen. Until it comes to the front, only radio plays. */
   wentOutOfSight(): void {
-    if (this.state.kind !== 'radio') {
-      this.halt(false);
-    }
+    this.isOutOfSight = true;
+    this.keepQuietOutOfSight();
   }
 
   cameToFront(): void {
+    this.isOutOfSight = false;
     this.viewing?.cameToFront();
   }
 
-  private halt(byViewer: boolean): void {
-    if (this.viewing) {
-      this.viewing.pause(byViewer);
-    } else if (this.state.status === 'opening') {
-      this.loading?.abort();
-      this.publish({ status: 'paused' });
+  private keepQuietOutOfSight(): void {
+    if (this.isOutOfSight && this.state.kind !== 'radio') {
+      this.viewing?.pause(false);
     }
   }
 
@@ -169,6 +173,7 @@ export class Player {
     this.viewing = new Viewing(this.stage, playable, this.subtitlesHeld);
     this.publish({ kind: playable.kind });
     this.viewing.connect();
+    this.keepQuietOutOfSight();
   }
 
   private publish(changes: Partial<PlaybackState>): void {

@@ -127,7 +127,7 @@ export class Viewing {
 
   /** A channel carries on when the app comes back; a film waits to be asked. */
   cameToFront(): void {
-    if (this.live && this.status === 'paused' && !this.pausedByViewer) {
+    if (this.playable.kind === 'live' && this.status === 'paused' && !this.pausedByViewer) {
       this.resume();
     }
   }

@@ -127,6 +127,22 @@ describe.each(PLATFORMS)('one connection at a time on %s', platform => {
     expect(rig.player.state.status).toBe('paused');
   });
 
+  test('out of sight, neither a request nor the network’s return starts video', async () => {
+    rig.provider.online = false;
+    rig.play(channel(1));
+    await rig.pass(1);
+    rig.player.wentOutOfSight();
+    rig.provider.online = true;
+    rig.player.networkReturned();
+    await rig.pass(1);
+    rig.play(channel(2));
+    await rig.pass(60);
+    expect(rig.provider.requests).toEqual([]);
+    rig.player.cameToFront();
+    await rig.pass(1);
+    expect(rig.engine.url).toContain('/2.');
+  });
+
   test('no sequence of requests and faults holds two streams, hangs or leaks an address', async () => {
     const reply = fc.oneof(
       fc.constantFrom<Reply>('silence', 'no_such_host', { content: 'html' }),
@@ -152,6 +168,7 @@ describe.each(PLATFORMS)('one connection at a time on %s', platform => {
       retry: (r: Rig) => r.player.retry(),
       seek: (r: Rig) => r.player.seek(5),
       hide: (r: Rig) => r.player.wentOutOfSight(),
+      show: (r: Rig) => r.player.cameToFront(),
       offline: (r: Rig) => (r.provider.online = false),
       online: (r: Rig) => (r.provider.online = true) && r.player.networkReturned(),
     } as Record<string, (r: Rig) => unknown>;

@@ -15,7 +15,7 @@ export type StreamingFetch = (
 }>;
 
 /** fetch refuses `user:password@host`, so that login travels as the header it stands for. */
-function moveUserInfo(url: string): [string, Record<string, string>] {
+export function moveUserInfo(url: string): [string, Record<string, string>] {
   const userInfo = splitLink(url)?.userInfo;
   if (!userInfo) {
     return [url, {}];

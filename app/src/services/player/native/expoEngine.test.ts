@@ -51,6 +51,16 @@ test('it passes on the type and headers, seeks and plays', async () => {
   expect(events.at(-1)).toEqual({ type: 'time', positionSec: 300.1 });
 });
 
+test('a login in front of the host reaches the provider on both platforms', async () => {
+  const { native, open } = setUp();
+  await open({ url: 'http://ann:pw@tv.example/1' });
+  expect(native.source).toMatchObject(
+    isAndroid
+      ? { uri: 'http://tv.example/1', headers: { Authorization: 'Basic YW5uOnB3' } }
+      : { uri: 'http://ann:pw@tv.example/1' },
+  );
+});
+
 test('buffering is told from a pause that came from outside', async () => {
   const { native, open, heard } = setUp();
   await open();

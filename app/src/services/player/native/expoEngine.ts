@@ -4,7 +4,9 @@ import {
   type EngineStream,
   type VideoEngine,
 } from '@iptv-player/playback';
+import { moveUserInfo } from '@iptv-player/sources';
 import type { ContentType, VideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 
 import { followPlayer } from './followPlayer';
 import type { NudgedClock } from './nudgedClock';
@@ -42,10 +44,12 @@ export const expoEngine = (getPlayer: () => VideoPlayer, clock: NudgedClock): Vi
     player.timeUpdateEventInterval = TICK_SEC[stream.live ? 'live' : 'film'];
     player.keepScreenOnWhilePlaying = !stream.radio;
     setBackgroundPlay(player, stream.radio);
+    // Android's client ignores a login that is written in front of the host.
+    const [uri, login] = Platform.OS === 'android' ? moveUserInfo(stream.url) : [stream.url, {}];
     await player.replaceAsync({
-      uri: stream.url,
+      uri,
       contentType: CONTENT_TYPES[stream.format],
-      headers: stream.headers,
+      headers: { ...login, ...stream.headers },
       metadata: { title: stream.title },
     });
   };
