@@ -9,7 +9,7 @@ import {
 } from './support/account';
 import { expect, shot, test } from './support/fixtures';
 import { placesHolding, storedBy } from './support/leaks';
-import { expectMoving, jumpTo, playTitle, positionOf, tapControl } from './support/player';
+import { pauseAt, playTitle, positionOf, tapControl } from './support/player';
 import {
   button,
   field,
@@ -30,10 +30,7 @@ test('acceptance 4: a film resumes on another device, and the notice hides itsel
 }) => {
   const email = await startWithAccount(page, backend, provider);
   await playTitle(page, 'Movies', film.name);
-  await jumpTo(page, 290);
-  await expectMoving(page);
-  await tapControl(page, 'Pause');
-  await jumpTo(page, 300.2);
+  await pauseAt(page, 300);
   await tapControl(page, 'Back');
   await expect(button(page, 'Resume at 5:00')).toBeVisible();
 
@@ -134,7 +131,6 @@ test('acceptance 12: a deleted account is gone, from its other devices too', asy
 
 test('a wrong code and a bad address are explained in place', async ({ page, backend }) => {
   await page.goto('/');
-  await shot(page, 'account-welcome');
   await button(page, 'Sign in with Email').click();
   await field(page, 'Email').fill('nobody');
   await button(page, 'Send code').click();

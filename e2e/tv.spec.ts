@@ -58,6 +58,9 @@ test.describe(() => {
   }) => {
     await chooseTab(page, 'Live');
     await expect(button(page, channel.name)).toBeFocused();
+    await button(page, new RegExp(`^${provider.nowAndNext(turkishChannel.name).now},`))
+      .first()
+      .waitFor();
     await press(page, 'ArrowDown', 'ArrowRight');
     const row = (await button(page, turkishChannel.name).boundingBox())!;
     expect((await focused(page).boundingBox())!.y).toBe(row.y);
@@ -199,5 +202,37 @@ test.describe(() => {
       trail.push(`[${await focusedName()}]`);
     }
     expect(new Set(trail).size).toBeGreaterThan(40);
+  });
+});
+
+test.describe(() => {
+  test.use({ providerOptions: { large: { scale: 0.02 } } });
+
+  test('tv: a long list keeps the focus, row by row, down and back', async ({
+    openDevice,
+    provider,
+  }) => {
+    test.slow();
+    const page = await openDevice({ kind: 'tv' });
+    await page.setViewportSize({ width: 960, height: 540 });
+    await startWithSource(page, provider);
+    await chooseTab(page, 'Live');
+    await expect(focused(page)).toHaveAccessibleName(/^[A-Z]{2}: /);
+
+    const names: string[] = [];
+    const settledName = async () => {
+      await expect(focused(page)).not.toHaveAccessibleName('Loading');
+      await expect(focused(page)).toBeInViewport();
+      return (await focused(page).getAttribute('aria-label'))!;
+    };
+    for (let row = 0; row < 70; row++) {
+      names.push(await settledName());
+      await press(page, 'ArrowDown');
+    }
+    expect(new Set(names).size).toBe(names.length);
+    for (const name of names.slice(30).reverse()) {
+      await press(page, 'ArrowUp');
+      expect(await settledName()).toBe(name);
+    }
   });
 });

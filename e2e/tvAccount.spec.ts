@@ -6,6 +6,7 @@ import {
   expectMoving,
   isPaused,
   jumpTo,
+  pauseAt,
   playTitle,
   positionOf,
   tapControl,
@@ -111,8 +112,7 @@ test.describe(() => {
 
   test('acceptance 7: an episode goes on on the TV from 12:00', async ({ page }) => {
     await playTitle(page, 'Series', show.name);
-    await tapControl(page, 'Pause');
-    await jumpTo(page, 720.2);
+    await pauseAt(page, 720);
     await sendToTv(page);
     await expect(text(tv, 'Resumed at 12:00')).toBeVisible();
     await expect(text(page, 'Playing on Web TV')).toBeVisible();
