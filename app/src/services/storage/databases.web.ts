@@ -6,6 +6,10 @@ import { CATALOGUE_DATABASE, openDatabaseFile, USER_DATABASE } from './sqlite';
 // Long enough for the page that a reload replaces to let go.
 const LOCK_WAIT_MS = 2000;
 
+const USER_PAGE_BYTES = 4096;
+// Each read or write of a page is a slow call into the browser's file system.
+const CATALOGUE_PAGE_BYTES = 32_768;
+
 let ownsDatabases = false;
 
 // expo-sqlite never recovers from meeting another tab's open files, so ask before trying.
@@ -20,6 +24,16 @@ const claimDatabases = (): Promise<void> =>
       .catch(() => reject(new StorageBusyError()));
   });
 
+// A browser has no shared memory for the write-ahead log, which an exclusive lock does without.
+// Its pool of files has no room for temporary ones beside the logs.
+const openAlone = async (name: string, pageBytes: number): Promise<SqlDatabase> => {
+  const database = await openDatabaseFile(name);
+  await database.exec(
+    `PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY; PRAGMA page_size = ${pageBytes}`,
+  );
+  return database;
+};
+
 export const openUserDatabase = async (): Promise<SqlDatabase> => {
   if (!isSecureContext) {
     throw new InsecurePageError();
@@ -27,8 +41,8 @@ export const openUserDatabase = async (): Promise<SqlDatabase> => {
   if (!ownsDatabases) {
     await claimDatabases();
   }
-  return openDatabaseFile(USER_DATABASE);
+  return openAlone(USER_DATABASE, USER_PAGE_BYTES);
 };
 
 export const openCatalogueDatabase = (): Promise<SqlDatabase> =>
-  openDatabaseFile(CATALOGUE_DATABASE);
+  openAlone(CATALOGUE_DATABASE, CATALOGUE_PAGE_BYTES);

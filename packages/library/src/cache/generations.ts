@@ -106,9 +106,14 @@ export class Generations {
     await this.database.task(this.slots.length || this.held.size ? emptyLog : scrub);
   }
 
-  /** What a failed sweep leaves is invisible, and the next sweep takes it. */
+  /**
+   * What a failed sweep leaves is invisible, and the next sweep takes it. The log is emptied too,
+   * or the next start would have to read all of it.
+   */
   sweepQuietly(): Promise<void> {
-    return this.sweep().catch(() => undefined);
+    return this.sweep()
+      .then(() => this.database.task(emptyLog))
+      .catch(() => undefined);
   }
 
   private sweep(): Promise<void> {

@@ -1,5 +1,7 @@
+import type { SqlDatabase } from '../model/database';
+import { eachPage } from '../sql/eachPage';
 import { insertRows } from '../sql/insertRows';
-import type { Work } from '../sql/queuedDatabase';
+import type { Step } from '../sql/queuedDatabase';
 import { orUncategorised } from './packing';
 
 /**
@@ -7,7 +9,8 @@ import { orUncategorised } from './packing';
  * any offset is one index lookup away.
  */
 export const RUN_LENGTH = 128;
-const SCAN_STEP = 5000;
+const ITEMS_IN_A_STEP = 5000;
+const RUNS_IN_A_STEP = 200;
 
 /** The first shelves of a generation: every item of a kind, then the visible ones of a kind. */
 export const wholeShelfId = (kind: number): number => kind;
@@ -22,17 +25,16 @@ export interface OpenShelf {
 
 export const openShelf = (id: number): OpenShelf => ({ id, size: 0, run: [] });
 
-export type Step = <Result>(work: Work<Result>) => Promise<Result>;
 type Placement = [item: number, kind: number, categories: string[]];
 type Run = [shelf: number, position: number, first: number | undefined, items: number[]];
 
 export type Put = (shelf: OpenShelf, item: number) => void;
 
-/** Walks a generation's items in order, and stores the shelves that `place` puts them on. */
-export async function shelve(
+/** Stores the shelves that `fill` puts items on, in order. It calls `flush` to end a step. */
+async function shelve(
   step: Step,
   generation: number,
-  place: (item: number, kind: number, categories: string[], put: Put) => void,
+  fill: (put: Put, flush: () => Promise<void>) => Promise<void>,
 ): Promise<void> {
   const used: OpenShelf[] = [];
   let runs: Run[] = [];
@@ -44,38 +46,71 @@ export async function shelve(
     await step(sql => insertRows(sql, `runs_${generation}`, runs));
     runs = [];
   };
-  const put: Put = (shelf, item) => {
+  await fill((shelf, item) => {
     if (shelf.size++ === 0) {
       used.push(shelf);
     }
     if (shelf.run.push(item) === RUN_LENGTH) {
       closeRun(shelf);
     }
-  };
-
-  for (let after = -1; ;) {
-    const [row] = await step(sql =>
-      sql.all<{ page: string | null; last: number }>(
-        `SELECT group_concat('[' || id || ',' || kind || ',' || categories || ']') AS page, max(id) AS last
-         FROM (SELECT id, kind, categories FROM items_${generation} WHERE id > ? ORDER BY id LIMIT ${SCAN_STEP})`,
-        [after],
-      ),
-    );
-    if (!row?.page) {
-      break;
-    }
-    const placements: Placement[] = JSON.parse(`[${row.page}]`);
-    placements.forEach(each => place(each[0], each[1], orUncategorised(each[2]), put));
-    await flush();
-    after = row.last;
-  }
+  }, flush);
   for (const shelf of used) {
     if (shelf.run.length) {
       closeRun(shelf);
     }
-    if (runs.length === SCAN_STEP) {
+    if (runs.length === ITEMS_IN_A_STEP) {
       await flush();
     }
   }
   await flush();
+}
+
+/** Walks a generation's items in order, and stores the shelves that `place` puts them on. */
+export const shelveItems = (
+  step: Step,
+  generation: number,
+  place: (item: number, kind: number, categories: string[], put: Put) => void,
+): Promise<void> =>
+  shelve(step, generation, (put, flush) =>
+    eachPage<Placement>(
+      step,
+      `SELECT id, '[' || id || ',' || kind || ',' || categories || ']' AS json
+       FROM items_${generation} WHERE id > ? ORDER BY id LIMIT ${ITEMS_IN_A_STEP}`,
+      [],
+      placements => {
+        placements.forEach(each => place(each[0], each[1], orUncategorised(each[2]), put));
+        return flush();
+      },
+    ),
+  );
+
+/** Fills `shelf` with the items of a kind's other categories. It reads their runs, and no item. */
+export async function shelveAllBut(
+  sql: SqlDatabase,
+  generation: number,
+  kind: number,
+  categoryIds: string[],
+  shelf: OpenShelf,
+): Promise<void> {
+  const step: Step = work => work(sql);
+  const [last] = await sql.all<{ id: number }>(`SELECT max(id) AS id FROM items_${generation}`);
+  const isWanted = new Uint8Array((last?.id ?? 0) + 1);
+  await eachPage<number[]>(
+    step,
+    `SELECT rowid AS id, items AS json FROM runs_${generation}
+     WHERE +shelf IN (
+       SELECT id FROM shelves_${generation}
+       WHERE kind = ? AND category NOT NULL AND category NOT IN (SELECT value FROM json_each(?))
+     ) AND rowid > ? ORDER BY rowid LIMIT ${RUNS_IN_A_STEP}`,
+    [kind, JSON.stringify(categoryIds)],
+    runs => runs.forEach(run => run.forEach(item => (isWanted[item] = 1))),
+  );
+  await shelve(step, generation, async (put, flush) => {
+    for (let item = isWanted.indexOf(1); item >= 0; item = isWanted.indexOf(1, item + 1)) {
+      put(shelf, item);
+      if (shelf.size % (RUNS_IN_A_STEP * RUN_LENGTH) === 0) {
+        await flush();
+      }
+    }
+  });
 }

@@ -12,7 +12,7 @@ import { listIndexes } from '../cache/schema';
 import {
   FIRST_CATEGORY_SHELF_ID,
   openShelf,
-  shelve,
+  shelveItems,
   wholeShelfId,
   type OpenShelf,
 } from '../cache/shelving';
@@ -43,7 +43,7 @@ async function buildShelves(stage: Stage, named: NamedCategories): Promise<KindS
     byCategory: new Map(),
   }));
   let nextId = FIRST_CATEGORY_SHELF_ID;
-  await shelve(stage.step, stage.generation, (item, kind, categories, put) => {
+  await shelveItems(stage.step, stage.generation, (item, kind, categories, put) => {
     const { whole, byCategory } = kinds[kind] as KindShelves;
     put(whole, item);
     for (let i = 0; i < categories.length; i++) {

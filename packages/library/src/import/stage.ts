@@ -1,5 +1,5 @@
 import type { Generations, Slot } from '../cache/generations';
-import type { Step } from '../cache/shelving';
+import type { Step } from '../sql/queuedDatabase';
 
 /** One generation that an import is filling. */
 export interface Stage {

@@ -1,12 +1,18 @@
 import { ITEM_KINDS } from '@iptv-player/sources';
 import Fuse from 'fuse.js/basic';
 import type { Generations } from '../cache/generations';
-import { findInPage, readNamePage, type NamePage } from '../cache/namePages';
+import {
+  createNamePageReader,
+  findInPage,
+  type NamePage,
+  type NamePattern,
+  type ReadNamePage,
+} from '../cache/namePages';
 import { ITEM_COLUMNS, toItem, unpackItem, type ItemRecord } from '../cache/packing';
 import type { Catalogue } from '../model/catalogue';
 import type { SqlDatabase } from '../model/database';
 import { foldText } from '../rules/foldText';
-import { withAllWords, withOneTypo, type NamePattern } from './namePatterns';
+import { withAllWords, withOneTypo } from './namePatterns';
 import type { HiddenIds } from './shelves';
 
 const MOST_CANDIDATES = 200;
@@ -23,22 +29,22 @@ interface Candidate {
 /** One list to search: the kinds that it serves, and the hidden `kind + id`s as JSON. */
 interface Scope {
   sql: SqlDatabase;
+  readPage: ReadNamePage;
   generation: number;
   kinds: number[];
   hidden: string;
 }
 
-/** Adds the page's visible matches to `candidates`, while there is room. */
-async function collect(
+/** The page's visible matches, as many as there is room for. */
+async function searchPage(
   { sql, generation, kinds, hidden }: Scope,
   page: NamePage,
   pattern: NamePattern,
-  candidates: Candidate[],
-): Promise<void> {
-  const room = MOST_CANDIDATES - candidates.length;
-  const hits = room > 0 ? findInPage(page, pattern.clues, pattern.test) : [];
+  room: number,
+): Promise<Candidate[]> {
+  const hits = findInPage(page, pattern);
   if (hits.length === 0) {
-    return;
+    return [];
   }
   const records = await sql.all<ItemRecord & { hit: number }>(
     `SELECT hit.key AS hit, ${ITEM_COLUMNS} FROM json_each(?) hit CROSS JOIN items_${generation} item
@@ -49,29 +55,22 @@ async function collect(
      LIMIT ${room}`,
     [JSON.stringify(hits.map(hit => hit.item)), hidden],
   );
-  candidates.push(...records.map(record => ({ name: hits[record.hit]?.name ?? '', record })));
+  return records.map(record => ({ name: hits[record.hit]?.name ?? '', record }));
 }
 
-async function searchList(
-  scope: Scope,
-  asTyped: NamePattern,
-  nearly: NamePattern | null,
-  enough: number,
-): Promise<Record<'matches' | 'nearMisses', Candidate[]>> {
-  const matches: Candidate[] = [];
-  const nearMisses: Candidate[] = [];
-  let page: NamePage | undefined;
-  while (
-    matches.length < MOST_CANDIDATES &&
-    (page = await readNamePage(scope.sql, scope.generation, page?.last))
-  ) {
-    await collect(scope, page, asTyped, matches);
-    if (nearly && matches.length < enough) {
-      const test = (name: string): boolean => nearly.test(name) && !asTyped.test(name);
-      await collect(scope, page, { clues: nearly.clues, test }, nearMisses);
+async function searchLists(scopes: Scope[], pattern: NamePattern): Promise<Candidate[]> {
+  const all: Candidate[] = [];
+  for (const scope of scopes) {
+    const most = all.length + MOST_CANDIDATES;
+    let page: NamePage | undefined;
+    while (
+      all.length < most &&
+      (page = await scope.readPage(scope.sql, scope.generation, page?.last))
+    ) {
+      all.push(...(await searchPage(scope, page, pattern, most - all.length)));
     }
   }
-  return { matches, nearMisses };
+  return all;
 }
 
 /** Best first. Fuse only orders: every candidate has already been found to match. */
@@ -88,33 +87,44 @@ function rank(candidates: Candidate[], text: string): Candidate[] {
 }
 
 export function createSearch(generations: Generations, hiddenIds: HiddenIds): Catalogue['search'] {
+  // A generation's number is never used again, so its pages are good for as long as it is searched.
+  let searched = { generations: '', readPage: createNamePageReader() };
+
+  function scopesOf(sql: SqlDatabase, sourceId: string, hidden: string): Scope[] {
+    const byKind = ITEM_KINDS.map(kind => generations.inSlot(sourceId, kind));
+    if (searched.generations !== byKind.join()) {
+      searched = { generations: byKind.join(), readPage: createNamePageReader() };
+    }
+    const { readPage } = searched;
+    return Array.from(new Set(byKind)).flatMap(generation => {
+      const kinds = byKind.flatMap((each, kind) => (each === generation ? [kind] : []));
+      return generation === undefined ? [] : { sql, readPage, generation, kinds, hidden };
+    });
+  }
+
   return async (sourceId, query) => {
     const words = foldText(query).trim().slice(0, LONGEST_QUERY).split(/\s+/).filter(Boolean);
     if (words.length === 0) {
       return [];
     }
     const text = words.join(' ');
-    const [asTyped, nearly] = [withAllWords(words), withOneTypo(text)];
+    const asTyped = withAllWords(words);
     const hiddenByKind = await Promise.all(ITEM_KINDS.map(kind => hiddenIds(sourceId, kind)));
     const hidden = JSON.stringify(hiddenByKind.flatMap((ids, kind) => ids.map(id => kind + id)));
 
-    const matches: Candidate[] = [];
-    const nearMisses: Candidate[] = [];
-    await generations.database.task(async sql => {
-      const byKind = ITEM_KINDS.map(kind => generations.inSlot(sourceId, kind));
-      for (const generation of new Set(byKind)) {
-        if (generation !== undefined) {
-          const kinds = byKind.flatMap((each, kind) => (each === generation ? [kind] : []));
-          const scope = { sql, generation, kinds, hidden };
-          const found = await searchList(scope, asTyped, nearly, enoughMatches(text));
-          matches.push(...found.matches);
-          nearMisses.push(...found.nearMisses);
-        }
+    const found = await generations.database.task(async sql => {
+      const scopes = scopesOf(sql, sourceId, hidden);
+      const matches = await searchLists(scopes, asTyped);
+      const nearly = matches.length < enoughMatches(text) && withOneTypo(text);
+      if (!nearly) {
+        return [matches];
       }
+      const test = (name: string): boolean => nearly.test(name) && !asTyped.test(name);
+      return [matches, await searchLists(scopes, { clues: nearly.clues, test })];
     });
 
-    const extras = matches.length < enoughMatches(text) ? rank(nearMisses, text) : [];
-    return [...rank(matches, text), ...extras]
+    return found
+      .flatMap(candidates => rank(candidates, text))
       .slice(0, MOST_RESULTS)
       .map(({ record }) => toItem(sourceId, unpackItem(record)));
   };

@@ -2,7 +2,13 @@ import { ITEM_KINDS, type ItemKind, type KindCounts } from '@iptv-player/sources
 import { findItems } from '../cache/findItems';
 import type { Generations } from '../cache/generations';
 import { ITEM_COLUMNS, KIND_NUMBERS, toItem, unpackItem, type ItemRecord } from '../cache/packing';
-import { openShelf, RUN_LENGTH, shelve, visibleShelfId, wholeShelfId } from '../cache/shelving';
+import {
+  openShelf,
+  RUN_LENGTH,
+  shelveAllBut,
+  visibleShelfId,
+  wholeShelfId,
+} from '../cache/shelving';
 import type { Catalogue, Shelf } from '../model/catalogue';
 import type { SqlDatabase, SqlValue } from '../model/database';
 import { inTransaction } from '../sql/queuedDatabase';
@@ -42,16 +48,9 @@ async function visibleShelf(
   return (
     stored ??
     inTransaction(sql, async () => {
-      const hidden = new Set(hiddenIds);
-      const isVisible = (category: string): boolean => !hidden.has(category);
       const shelf = openShelf(id);
       await sql.run(`DELETE FROM runs_${generation} WHERE shelf = ?`, [id]);
-      await shelve(
-        work => work(sql),
-        generation,
-        (item, itemKind, categories, put) =>
-          itemKind === kind && categories.some(isVisible) && put(shelf, item),
-      );
+      await shelveAllBut(sql, generation, kind, hiddenIds, shelf);
       await sql.run(`REPLACE INTO shelves_${generation} (id, name, size) VALUES (?, ?, ?)`, [
         id,
         name,

@@ -2,6 +2,8 @@ import { StorageFullError } from '@iptv-player/sources';
 import type { SqlDatabase, SqlValue } from '../model/database';
 
 export type Work<Result> = (sql: SqlDatabase) => Promise<Result>;
+/** Runs one piece of a long job. */
+export type Step = <Result>(work: Work<Result>) => Promise<Result>;
 
 /**
  * One connection, used by one piece of work at a time in order of arrival. Long jobs queue many
