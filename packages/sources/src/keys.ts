@@ -11,4 +11,4 @@ export const keyForId = (kind: ItemKind | 'episode', id: string): string =>
 export const idInKey = (key: string): string => swap(key.slice(key.indexOf(':') + 1), '%23', '#');
 
 export const keyForName = (kind: ItemKind | 'episode', name: string, guideId = ''): string =>
-  withoutHash(`${kind}:~${clip(name, 120)}${guideId && `|${clip(guideId, 60)}`}`);
+  withoutHash(kind + ':~' + clip(name, 120) + (guideId && '|' + clip(guideId, 60)));

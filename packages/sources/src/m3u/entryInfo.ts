@@ -1,6 +1,24 @@
 import { remembering } from '../text/strings';
 import { scanAttributes } from './attributes';
 
+export const HEADER_ATTRIBUTES = [
+  'user-agent',
+  'http-user-agent',
+  'referrer',
+  'http-referrer',
+] as const;
+const RARE_ATTRIBUTES = [
+  ...HEADER_ATTRIBUTES,
+  'radio',
+  'tvg-type',
+  'tvg-shift',
+  'tvg-url',
+  'media',
+  'media-dir',
+  'media-size',
+] as const;
+export type RareAttributes = Map<(typeof RARE_ATTRIBUTES)[number], string>;
+
 /** What an `#EXTINF` line says. Absent values are empty, and only the name is trimmed. */
 export interface EntryInfo {
   name: string;
@@ -8,8 +26,8 @@ export interface EntryInfo {
   guideName: string;
   logo: string;
   group: string;
-  /** Every other attribute, since most entries have none. */
-  others: Map<string, string> | null;
+  /** The other attributes that matter. Most entries have none. */
+  others: RareAttributes | null;
   /** A quoted value goes on in the next line. */
   isUnfinished: boolean;
 }
@@ -29,6 +47,8 @@ export const blankInfo = (): EntryInfo => ({
   isUnfinished: false,
 });
 
+const rareByName = new Map(RARE_ATTRIBUTES.map(name => [name as string, name]));
+
 function note(info: EntryInfo, name: string, value: string): void {
   if (name === 'tvg-id') {
     info.guideId = value;
@@ -39,28 +59,29 @@ function note(info: EntryInfo, name: string, value: string): void {
   } else if (name === 'group-title') {
     info.group = value;
   } else {
-    (info.others ??= new Map()).set(name, value.trim());
+    const rare = rareByName.get(name);
+    if (rare) {
+      (info.others ??= new Map()).set(rare, value.trim());
+    }
   }
 }
 
 // The lead and name last seen at each place in a line: most lines repeat the one before.
 const lastLeads = new Array<string | null>(MOST_PLAIN_PARTS).fill(null);
 const lastNames = new Array<string>(MOST_PLAIN_PARTS).fill('');
-const nameInLead = remembering(lead => {
-  const [, unquoted, name] = LEAD.exec(lead) ?? [];
-  return name && !unquoted?.trim() ? name.toLowerCase() : '';
-});
+const nameInLead = remembering(lead => LEAD.exec(lead)?.[2]?.toLowerCase() ?? '');
 
 /** Notes a lead's unquoted attributes, and returns the name it ends with. */
 function readMixedLead(info: EntryInfo, lead: string): string {
-  const [, unquoted = '', name = ''] = LEAD.exec(lead) ?? [];
-  for (const pair of unquoted.split(' ')) {
+  // Destructuring and for-of go through iterators, which are slow on Hermes.
+  const found = LEAD.exec(lead);
+  found?.[1]?.split(' ').forEach(pair => {
     const at = pair.indexOf('=');
     if (at > 0) {
       note(info, pair.slice(0, at).toLowerCase(), pair.slice(at + 1));
     }
-  }
-  return name.toLowerCase();
+  });
+  return found?.[2]?.toLowerCase() ?? '';
 }
 
 /** The usual line, whose values are in double quotes, taken apart by one native split. */
@@ -76,7 +97,8 @@ function readPlainLine(line: string): EntryInfo | null {
     const lead = parts[index] as string;
     if (lead !== lastLeads[index]) {
       lastLeads[index] = lead;
-      lastNames[index] = nameInLead(lead);
+      // An unquoted value, such as a channel's number, makes a lead that is not worth remembering.
+      lastNames[index] = lead.indexOf('=') === lead.length - 1 ? nameInLead(lead) : '';
     }
     const name = lastNames[index] || readMixedLead(info, lead);
     if (!name) {

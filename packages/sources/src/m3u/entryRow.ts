@@ -9,11 +9,10 @@ import { clip, rememberingLast, yearInTitle } from '../text/strings';
 import type { Directives } from './directives';
 import { createAddressReader, type KindSign } from './entryAddress';
 import { withHeader, withHeaderList, type EntryHeaders } from './entryHeaders';
-import type { EntryInfo } from './entryInfo';
+import { HEADER_ATTRIBUTES, type EntryInfo, type RareAttributes } from './entryInfo';
 import { createMarkFinder } from './episodeMark';
 
 const MOST_GROUPS = 20;
-const HEADER_ATTRIBUTES = ['user-agent', 'http-user-agent', 'referrer', 'http-referrer'];
 const TYPE_SIGNS: [RegExp, KindSign][] = [
   [/^(?:live|tv)$/i, 'live'],
   [/^(?:movie|film)s?$/i, 'movie'],
@@ -28,7 +27,7 @@ export function shiftMinutes(hours: string | undefined): number | null {
   return Math.abs(shift) <= 24 ? Math.round(shift * 60) : null;
 }
 
-function statedSign(others: Map<string, string>): KindSign | null {
+function statedSign(others: RareAttributes): KindSign | null {
   const radio = others.get('radio')?.toLowerCase();
   if (radio === 'true' || radio === '1' || radio === 'yes') {
     return 'radio';
@@ -75,6 +74,9 @@ export function createRowBuilder(base: string, redactor: Redactor): BuildRow {
   const readAddress = createAddressReader(redactor);
   const findMark = createMarkFinder();
   const groupsOf = rememberingLast(groupsIn);
+  const withoutSecrets = rememberingLast((headers: EntryHeaders) =>
+    Object.fromEntries(Object.entries(headers).map(([key, value]) => [key, redactor.cut(value)])),
+  );
   const pictureOf = rememberingLast(logo => pictureAddress(logo.trim(), base, redactor));
   const showKeyOf = rememberingLast(name => keyForName('series', name));
 
@@ -86,10 +88,7 @@ export function createRowBuilder(base: string, redactor: Redactor): BuildRow {
     }
     const merged = stated ? { ...stated, ...own } : own;
     const headers = piped ? withHeaderList(merged, piped) : merged;
-    return (
-      headers &&
-      Object.fromEntries(Object.entries(headers).map(([key, value]) => [key, redactor.cut(value)]))
-    );
+    return headers && withoutSecrets(headers);
   }
 
   function placeOf(name: string, info: EntryInfo, isEpisode: boolean): EpisodePlace | null {

@@ -5,7 +5,7 @@ import { LIMITS } from '../limits';
 import type { ItemRow } from '../model/rows';
 import { detach, remembering } from '../text/strings';
 import { scanAttributes } from './attributes';
-import { NO_DIRECTIVES, withDirective } from './directives';
+import { NO_DIRECTIVES, withDirective, type Directives } from './directives';
 import { blankInfo, readEntryInfo, type EntryInfo } from './entryInfo';
 import { createRowBuilder, shiftMinutes } from './entryRow';
 import { createLineSplitter } from './lines';
@@ -36,6 +36,13 @@ export interface PlaylistReader {
   end(): ItemRow[];
 }
 
+/** `alone` is what the line says of an entry that has no other directive. */
+function splitTag(line: string): { tag: string; value: string; alone: Directives } {
+  const [typedTag, typedValue] = splitOnce(line, ':');
+  const [tag, value] = [typedTag.trim().toUpperCase(), typedValue.trim()];
+  return { tag, value, alone: withDirective(NO_DIRECTIVES, tag, value) };
+}
+
 /** `base` is the playlist's own address, for relative ones. */
 export function createPlaylistReader(base: string, redactor: Redactor): PlaylistReader {
   const facts: PlaylistFacts = {
@@ -46,7 +53,7 @@ export function createPlaylistReader(base: string, redactor: Redactor): Playlist
     endsAbruptly: false,
   };
   const buildRow = createRowBuilder(base, redactor);
-  const loneDirective = remembering(line => withDirective(NO_DIRECTIVES, ...splitOnce(line, ':')));
+  const tagIn = remembering(splitTag);
   let rows: ItemRow[] = [];
   let info: EntryInfo | null = null;
   let infoLine = '';
@@ -123,9 +130,7 @@ export function createPlaylistReader(base: string, redactor: Redactor): Playlist
   }
 
   function readTag(line: string): void {
-    const colon = line.indexOf(':');
-    const tag = (colon < 0 ? line : line.slice(0, colon)).trim().toUpperCase();
-    const value = colon < 0 ? '' : line.slice(colon + 1).trim();
+    const { tag, value, alone } = tagIn(line);
     if (tag.startsWith('#EXTINF')) {
       startEntry(line);
     } else if (tag.startsWith('#EXTM3U')) {
@@ -135,10 +140,7 @@ export function createPlaylistReader(base: string, redactor: Redactor): Playlist
     } else if (tag === '#EXT-X-TARGETDURATION' || tag === '#EXT-X-MEDIA-SEQUENCE') {
       hasSegmentTags = true;
     } else if (tag !== '#EXTGRP') {
-      directives =
-        directives === NO_DIRECTIVES
-          ? loneDirective(`${tag}:${value}`)
-          : withDirective(directives, tag, value);
+      directives = directives === NO_DIRECTIVES ? alone : withDirective(directives, tag, value);
     } else if (info) {
       // Inside an entry it names that entry's group; between entries it opens a run of them.
       info.group ||= value;

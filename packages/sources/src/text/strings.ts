@@ -32,16 +32,16 @@ export function remembering<Result>(compute: (text: string) => Result): (text: s
   };
 }
 
-/** For work on a text that is often the same as the time before. */
-export function rememberingLast<Result>(
-  compute: (text: string) => Result,
-): (text: string) => Result {
-  let lastText: string | null = null;
+/** For work on an input that is often the same as the time before. */
+export function rememberingLast<Result, Input extends string | object = string>(
+  compute: (input: Input) => Result,
+): (input: Input) => Result {
+  let lastInput: Input | null = null;
   let lastResult: Result;
-  return text => {
-    if (text !== lastText) {
-      lastResult = compute(text);
-      lastText = text;
+  return input => {
+    if (input !== lastInput) {
+      lastResult = compute(input);
+      lastInput = input;
     }
     return lastResult;
   };
