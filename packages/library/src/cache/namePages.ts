@@ -26,7 +26,7 @@ export interface NamePattern {
   test(name: string): boolean;
 }
 
-/** Keeps the names of consecutive items, sorted by length, until `bindNamePages`. */
+/** Keeps the names of consecutive items, each with its place by length, until `bindNamePages`. */
 export async function stageNames(
   sql: SqlDatabase,
   generation: number,

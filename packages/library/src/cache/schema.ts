@@ -20,7 +20,7 @@ export const listTables = (generation: number): string => `
     id INTEGER PRIMARY KEY, key TEXT, kind INTEGER, categories TEXT, seniority INTEGER, body TEXT
   );
   CREATE TABLE episodes_${generation} (show TEXT, body TEXT);
-  CREATE TABLE names_${generation} (place INTEGER PRIMARY KEY, folded TEXT);
+  CREATE TABLE names_${generation} (place INTEGER, folded TEXT);
   CREATE TABLE name_pages_${generation} (last INTEGER PRIMARY KEY, lines TEXT);
   CREATE TABLE shelves_${generation} (
     id INTEGER PRIMARY KEY, kind INTEGER, category TEXT, name TEXT, rank INTEGER, size INTEGER
@@ -34,6 +34,7 @@ export const listTables = (generation: number): string => `
 export const listIndexes = (generation: number): string[] => [
   `CREATE INDEX items_by_key_${generation} ON items_${generation} (key)`,
   `CREATE INDEX episodes_by_show_${generation} ON episodes_${generation} (show)`,
+  `CREATE INDEX names_by_place_${generation} ON names_${generation} (place, folded)`,
 ];
 
 export const guideTables = (generation: number): string => `

@@ -9,6 +9,8 @@ const CANDIDATE_PAGE = 2000;
 const DAYS_IN_A_STEP = 200;
 /** A guide sorted by time brings a channel's programmes one by one, so they wait for company. */
 const PROGRAMMES_WORTH_A_ROW = 6;
+/** Each write costs a few trips to the database's thread, whatever its size. */
+const FEWEST_WAITING_PROGRAMMES = 3000;
 const MOST_WAITING_PROGRAMMES = 24_000;
 
 type CandidateFields = [
@@ -81,7 +83,7 @@ export function createGuideWriter(
         hasProgrammes = true;
         waitingProgrammes += batch.length;
         const enough = Math.min(waiting.size * PROGRAMMES_WORTH_A_ROW, MOST_WAITING_PROGRAMMES);
-        if (waitingProgrammes >= enough) {
+        if (waitingProgrammes >= Math.max(enough, FEWEST_WAITING_PROGRAMMES)) {
           await writeWaiting();
         }
       }),
