@@ -40,6 +40,20 @@ const CACHE_DIR = join(tmpdir(), 'iptv-player-large-sources');
 /** The guide is built around the current time, so a cached one is only used for so long. */
 const FRESH_MS = 6 * HOUR_MS;
 
+function* listText<Row>(
+  opening: string,
+  rows: Iterable<Row>,
+  write: (row: Row, index: number) => string,
+  closing = '',
+): Generator<string> {
+  let index = 0;
+  yield opening;
+  for (const row of rows) {
+    yield write(row, index++);
+  }
+  yield closing;
+}
+
 function writeParts(path: string, parts: Iterable<string>): void {
   let pending = '';
   for (const part of parts) {
@@ -58,12 +72,17 @@ function writeSource(dir: string, shape: Shape, scale: number, seed: number): vo
   const { channels, films, shows } = catalogue;
 
   for (const [action, rows] of Object.entries(panelLists(catalogue, base, shape.generation))) {
-    const parts = rows.map((row, index) => (index > 0 ? ',' : '') + shape.json(row));
-    writeParts(join(dir, `${action}.json`), ['[', ...parts, ']']);
+    const write = (row: unknown, index: number): string => (index ? ',' : '') + shape.json(row);
+    writeParts(join(dir, `${action}.json`), listText('[', rows, write, ']'));
   }
-  const entries = Array.from(playlistEntries(catalogue, base, shape.addresses(base)), shape.entry);
-  writeParts(join(dir, 'playlist.m3u'), ['#EXTM3U\r\n', ...entries]);
-  writeParts(join(dir, 'guide.xml'), guideText(channels, programmes, base, shape.programme));
+  const entries = playlistEntries(catalogue, base, shape.addresses(base));
+  writeParts(join(dir, 'playlist.m3u'), listText('#EXTM3U\r\n', entries, shape.entry));
+  let programmeCount = 0;
+  const guide = guideText(channels, programmes, base, programme => {
+    programmeCount++;
+    return shape.programme(programme);
+  });
+  writeParts(join(dir, 'guide.xml'), guide);
 
   const radio = channels.filter(channel => channel.radio).length;
   const counts: LargeCounts = {
@@ -73,7 +92,7 @@ function writeSource(dir: string, shape: Shape, scale: number, seed: number): vo
     series: shows.length,
     episodes: shows.reduce((sum, show) => sum + show.episodes.length, 0),
     guideChannels: channels.filter(channel => channel.guideId).length,
-    programmes: programmes.length,
+    programmes: programmeCount,
   };
   fs.writeFileSync(join(dir, 'counts.json'), JSON.stringify(counts));
 }
