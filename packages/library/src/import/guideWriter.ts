@@ -18,6 +18,7 @@ type CandidateFields = [
   name: string,
   guideId: string | null,
   guideName: string | null,
+  guideShiftMinutes: number,
 ];
 
 /** `channelList` is the generation that holds the channels which the guide is for. */
@@ -50,7 +51,7 @@ export function createGuideWriter(
         ? []
         : sql.all(
             `SELECT max(id) AS last, group_concat(
-               '[' || json_quote(key) || ',' || substr(json_extract(body, '$[0]', '$[1]', '$[2]'), 2)
+               '[' || json_quote(key) || ',' || substr(json_extract(body, '$[0]', '$[1]', '$[2]', '$[3]'), 2)
              ) AS page
              FROM (SELECT id, key, body FROM items_${list}
                    WHERE id > ? AND kind IN (${KIND_NUMBERS.live}, ${KIND_NUMBERS.radio})
@@ -71,6 +72,7 @@ export function createGuideWriter(
               name: each[1],
               guideId: each[2],
               guideName: each[3],
+              guideShiftMinutes: each[4],
             })),
           );
           [row] = await candidatesAfter(row.last);

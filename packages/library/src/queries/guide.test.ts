@@ -106,7 +106,13 @@ test("the matcher sees this import's channels and radio, under their final keys"
   await (await running.sink.openGuide()).eachCandidatePage(page => seen.push(...page));
   await running.close();
   expect(seen).toHaveLength(2501);
-  expect(seen[2500]).toEqual({ key: 'radio:"FM"', name: '"FM"', guideId: 'fm', guideName: null });
+  expect(seen[2500]).toEqual({
+    key: 'radio:"FM"',
+    name: '"FM"',
+    guideId: 'fm',
+    guideName: null,
+    guideShiftMinutes: 0,
+  });
 });
 
 test('reading a few days gives what reading the whole guide would', async () => {

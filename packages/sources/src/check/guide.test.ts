@@ -95,6 +95,22 @@ test('a channel that runs hours behind keeps the past that it shows now', async 
   expect(titlesByName(await checkPlaylist(list, { guide }))).toEqual({ 'Ridge +7': 'Then,Now' });
 });
 
+test('a guide has not ended for a channel that runs behind it', async () => {
+  const list = m3u(
+    entry(' tvg-id="ridge.tv" tvg-shift="2",Ridge +2'),
+    entry(' tvg-id="ridge.tv",Ridge', 'b.ts'),
+  );
+  const { report } = await checkPlaylist(list, {
+    guide: tv(programme('ridge.tv', 'Then', -140, -100)),
+  });
+  expect(report.guide).toEqual({
+    found: true,
+    channels: 1,
+    until: NOW + 20 * 60_000,
+    problem: null,
+  });
+});
+
 test('each channel takes the first of the header’s guides that has it', async () => {
   const files = {
     '/list': `#EXTM3U url-tvg="/dead, /cut, /a, /b, /unneeded"\n${entry(' tvg-id="a",A')}\n${entry(' tvg-id="b",B')}`,

@@ -89,7 +89,7 @@ async function linkGuides(
       if (channel) {
         matches.push({ key: candidate.key, channelId: channel.storedId });
         linked.add(candidate.key);
-        until = Math.max(until, channel.until);
+        until = Math.max(until, channel.until + candidate.guideShiftMinutes * MINUTE);
       }
     });
     const links = createBatches<GuideMatch>(session, batch => writer.link(batch));

@@ -20,6 +20,7 @@ export interface GuideCandidate {
   name: string;
   guideId: string | null;
   guideName: string | null;
+  guideShiftMinutes: number;
 }
 
 export interface GuideMatch {

@@ -1,5 +1,5 @@
 import { enforceLimit } from '../failure';
-import { HOUR, LIMITS } from '../limits';
+import { HOUR, LIMITS, MINUTE } from '../limits';
 import type { ProgrammeRow } from '../model/rows';
 import type { GuideCandidate } from '../model/sink';
 import { detach, swap } from '../text/strings';
@@ -92,8 +92,9 @@ export function createChannelMatcher(prefix: string): ChannelMatcher {
         }
       }
     },
-    channelFor({ name, guideId, guideName }, now) {
-      const current = (channels?: GuideChannel[]) => channels?.find(({ until }) => until > now);
+    channelFor({ name, guideId, guideName, guideShiftMinutes }, now) {
+      const onAir = now - guideShiftMinutes * MINUTE;
+      const current = (channels?: GuideChannel[]) => channels?.find(({ until }) => until > onAir);
       // `rtl` and `RTL` can be two channels, so an exact id rules out the other spellings.
       const exact = byId.get(guideId ?? '');
       return (
