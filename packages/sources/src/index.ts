@@ -5,7 +5,7 @@ export * from './model/rows';
 export * from './model/sink';
 
 export { hostOf, normaliseConnection, panelOf, splitPanelLink } from './address/normalise';
-export { ENCODINGS, isValidEncoding, isValidUserAgent, requestHeaders } from './address/options';
+export { ENCODINGS, isValidEncoding, isValidUserAgent } from './address/options';
 export * from './net/httpOverFetch';
 export * from './net/networkError';
 export * from './net/systemClock';
@@ -13,7 +13,7 @@ export * from './stream/streamAddress';
 export { describeStream, type StreamFormat } from './stream/streamFormat';
 export * from './wording/describeReport';
 export * from './check/runCheck';
-export { isFirewallPage, verdictOfStatus } from './net/refusal';
+export { verdictOfStatus } from './net/refusal';
 export * from './xtream/questions';
 export { packingOf } from './net/bytes';
 export { decoderFor } from './text/decoder';

@@ -1,7 +1,6 @@
 import { libraryIfOpen } from '../library/current';
 
-export const HOST_PURPOSES = ['source', 'image', 'stream', 'subtitle', 'backend'] as const;
-export type HostPurpose = (typeof HOST_PURPOSES)[number];
+export type HostPurpose = 'source' | 'image' | 'stream' | 'subtitle' | 'backend';
 
 // A grid of posters asks hundreds of times a second, so a host is written once a minute.
 const NOTE_EVERY_MS = 60_000;

@@ -3,7 +3,7 @@ import { configure, readVersion, scrub, tableNames } from '../sql/housekeeping';
 import { inTransaction } from '../sql/queuedDatabase';
 
 /** Raise it with any change to these tables, to packed rows or to folding: the cache is rebuilt. */
-export const CATALOGUE_VERSION = 2;
+const CATALOGUE_VERSION = 2;
 
 const SHARED_TABLES = `
   CREATE TABLE generations (id INTEGER PRIMARY KEY AUTOINCREMENT);

@@ -129,6 +129,16 @@ test('any page and index agrees with a plain filter, whatever is hidden', async 
   ]);
 });
 
+test('hiding a category of a very long list keeps the rest in order', async () => {
+  const { library } = await startWithSource({ onDisk: false });
+  const rows = numbered(42_000, i => [`g${i % 3}`]);
+  await importRows(library, rows);
+  await library.hidden.set([{ sourceId: SOURCE, kind: 'live', id: 'g1' }], true);
+  const shown = await library.catalogue.page(shelf('live'), 0, rows.length);
+  const expected = rows.filter(each => each.categoryIds[0] !== 'g1');
+  expect(shown.map(item => item.key)).toEqual(expected.map(each => each.key));
+});
+
 test("a panel's details and episodes outlast a refresh", async () => {
   const { library } = await startWithSource();
   const shows = [row('series', 'Tide', { stream: null })];

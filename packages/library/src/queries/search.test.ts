@@ -120,3 +120,17 @@ test('hidden categories are left out, unless the item is in a visible one too', 
   );
   expect(await search('shop')).toEqual(['Shop both', 'Shop the film']);
 });
+
+test('a search follows a refresh, whatever was searched before it', async () => {
+  const search = await searchIn(['Harbour Lights']);
+  expect(await search('harbour')).toEqual(['Harbour Lights']);
+  await importRows(search.library, [row('movie', 'Dry Valley'), row('movie', 'Cold Harbour')]);
+  expect(await search('harbour')).toEqual(['Cold Harbour']);
+});
+
+test.each(['xide', 'ide', 'itde', 'txde', 'tde', 'tixde', 'tdie', 'tidx'])(
+  'the short query "%s" finds "Tide"',
+  async query => {
+    expect(await (await searchIn(['Reef', 'Tide', 'Harbour']))(query)).toEqual(['Tide']);
+  },
+);

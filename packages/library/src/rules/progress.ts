@@ -1,7 +1,7 @@
 import type { Progress } from '../model/userData';
 
-export const RESUME_AFTER_SEC = 30;
-export const FINISHED_PERCENT = 95;
+const RESUME_AFTER_SEC = 30;
+const FINISHED_PERCENT = 95;
 export const CONTINUE_WATCHING_LIMIT = 20;
 
 export function isFinished(positionSec: number, durationSec: number): boolean {
