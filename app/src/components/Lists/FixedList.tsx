@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type FC, type ReactElement } from 'react';
-import { View, VirtualizedList, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, VirtualizedList, type StyleProp, type ViewStyle } from 'react-native';
 import { isTv } from '@services/device';
 
 interface Props {
@@ -28,27 +28,31 @@ export const FixedList: FC<Props> = ({ count, rowHeight, renderRow, revealIndex,
 
   const row = { height: rowHeight };
   return (
-    <VirtualizedList<number>
-      ref={list}
-      data={count}
-      getItemCount={() => count}
-      getItem={(_, index) => index}
-      keyExtractor={String}
-      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-      renderItem={({ item }) => <View style={row}>{renderRow(item)}</View>}
-      initialNumToRender={Math.min(14, Math.ceil(900 / rowHeight))}
-      windowSize={5}
-      focusable={false}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={isTv ? 'none' : 'on-drag'}
-      showsVerticalScrollIndicator={!isTv}
-      // A hidden screen measures zero, which must not count as a change.
-      onLayout={({ nativeEvent }) => setViewport(last => nativeEvent.layout.height || last)}
-      onContentSizeChange={(_, height) => setContentHeight(last => height || last)}
-      onScroll={({ nativeEvent }) => {
-        offset.current = nativeEvent.contentOffset.y;
-      }}
-      style={style}
-    />
+    // On TV the list wraps itself in a view that never shrinks, so this frame sets its room.
+    <View style={[styles.frame, style]}>
+      <VirtualizedList<number>
+        ref={list}
+        data={count}
+        getItemCount={() => count}
+        getItem={(_, index) => index}
+        keyExtractor={String}
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+        renderItem={({ item }) => <View style={row}>{renderRow(item)}</View>}
+        initialNumToRender={Math.min(14, Math.ceil(900 / rowHeight))}
+        windowSize={5}
+        focusable={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={isTv ? 'none' : 'on-drag'}
+        showsVerticalScrollIndicator={!isTv}
+        // A hidden screen measures zero, which must not count as a change.
+        onLayout={({ nativeEvent }) => setViewport(last => nativeEvent.layout.height || last)}
+        onContentSizeChange={(_, height) => setContentHeight(last => height || last)}
+        onScroll={({ nativeEvent }) => {
+          offset.current = nativeEvent.contentOffset.y;
+        }}
+      />
+    </View>
   );
 };
+
+const styles = StyleSheet.create({ frame: { flexGrow: 1, flexShrink: 1 } });

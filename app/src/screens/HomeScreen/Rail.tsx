@@ -21,11 +21,12 @@ const CardRail: FC<Props> = ({ row: { title, shape, entries }, onFocus }) => {
   const { size, wide, width: screenWidth } = useMetrics();
   const width = shape === 'wide' ? size(wide ? 230 : 172, 377) : size(wide ? 150 : 116, 200);
   return (
-    <View role="group" aria-label={t(title)} style={styles.rail}>
-      <AppText variant="subheading" role="heading" style={styles.heading}>
-        {t(title)}
-      </AppText>
-      <FocusGroup>
+    // Android scrolls the group that the D-pad enters into view, so the heading is inside it.
+    <FocusGroup>
+      <View role="group" aria-label={t(title)} style={styles.rail}>
+        <AppText variant="subheading" role="heading" style={styles.heading}>
+          {t(title)}
+        </AppText>
         <FlatList
           horizontal
           data={entries}
@@ -40,12 +41,14 @@ const CardRail: FC<Props> = ({ row: { title, shape, entries }, onFocus }) => {
           }
           initialNumToRender={Math.ceil(screenWidth / width)}
           windowSize={3}
+          // The D-pad does not find a clipped card, and scrolls without moving.
+          removeClippedSubviews={false}
           focusable={false}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.cards}
         />
-      </FocusGroup>
-    </View>
+      </View>
+    </FocusGroup>
   );
 };
 
