@@ -3,32 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { findButton, findText, startWithPanel, tap } from '../testing/journey';
 import { discardPhone } from '../testing/phone';
+import { focusRequests } from '../testing/remote';
 
 jest.spyOn(Platform, 'isTV', 'get').mockReturnValue(true);
-
-// Android answers the focus command with a focus event, which is all that the app learns.
-const mockFocusRequests: string[] = [];
-jest.mock('react-native/Libraries/Components/View/View', () =>
-  jest.requireActual('react-native/Libraries/Components/View/View'),
-);
-jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => {
-  const { Component, createElement } = require('react');
-  class NativeView extends Component {
-    measure() {}
-    render() {
-      return createElement('View', this.props);
-    }
-  }
-  const requestTVFocus = ({ props }) => {
-    mockFocusRequests.push(props.accessibilityLabel);
-    props.onFocus?.({ nativeEvent: {} });
-  };
-  return {
-    __esModule: true,
-    default: NativeView,
-    Commands: { requestTVFocus, setDestinations() {} },
-  };
-});
 
 const backListeners: (() => boolean)[] = [];
 jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
@@ -37,7 +14,7 @@ jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => 
 });
 const pressBack = () => act(async () => backListeners.some(listener => listener()));
 const expectFocusOn = (name: string) =>
-  waitFor(() => expect(mockFocusRequests.at(-1)).toBe(name), { timeout: 10_000 });
+  waitFor(() => expect(focusRequests.at(-1)).toBe(name), { timeout: 10_000 });
 
 let provider;
 beforeAll(async () => {

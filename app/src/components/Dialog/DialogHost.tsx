@@ -72,7 +72,8 @@ const Dialog: FC<{ dialog: OpenDialog }> = ({ dialog }) => {
           )}
           {dialog.busy && <Spinner large />}
           <FocusGroup style={[styles.options, isList && styles.list]}>
-            {isList ? <Choices dialog={dialog} /> : <Actions dialog={dialog} />}
+            {dialog.options.length > 0 &&
+              (isList ? <Choices dialog={dialog} /> : <Actions dialog={dialog} />)}
           </FocusGroup>
           <Button
             label={dialog.dismissLabel ?? t('common.cancel')}

@@ -1,4 +1,4 @@
-import { useContext, type FC, type ReactNode } from 'react';
+import { useContext, useState, type FC, type ReactNode } from 'react';
 import {
   Pressable,
   type AccessibilityProps,
@@ -8,9 +8,10 @@ import {
 } from 'react-native';
 import { InvertedContext } from '@components/Typography/tone';
 import { LONG_PRESS_MS } from '@configs/timings';
+import { useStableCallback } from '@hooks/useStableCallback';
+import { isTv } from '@services/device';
 import { defineStyles } from '@themes/metrics';
 import { palette } from '@themes/palette';
-import { SHOWS_FOCUS } from './engine';
 import { useFocusTarget } from './useFocusTarget';
 
 export interface FocusableProps extends AccessibilityProps {
@@ -59,7 +60,11 @@ export const Focusable: FC<FocusableProps> = ({
     onPress,
     onLongPress,
   });
-  const focused = SHOWS_FOCUS && target.focused;
+  // Android phones hand focus to a control unasked, and a tap focuses a browser's button.
+  const focused = isTv && target.focused;
+  // When focus leaves with OK still down, the key-up goes elsewhere and the press never ends.
+  const [abandoned, setAbandoned] = useState(false);
+  const hold = useStableCallback(() => !abandoned && onLongPress?.());
   const light = filled || (focused && highlight === 'invert');
   const onLight = useContext(InvertedContext);
   return (
@@ -72,19 +77,21 @@ export const Focusable: FC<FocusableProps> = ({
       focusable={!disabled}
       delayLongPress={LONG_PRESS_MS}
       onPress={onPress && (() => onPress())}
-      onLongPress={onLongPress && (() => onLongPress())}
+      onPressIn={() => setAbandoned(false)}
+      onLongPress={onLongPress && hold}
       onFocus={() => {
         target.onFocus();
         onFocus?.();
       }}
       onBlur={() => {
+        setAbandoned(true);
         target.onBlur();
         onBlur?.();
       }}
       style={({ pressed }) => [
         style,
         light && styles.light,
-        pressed && styles.pressed,
+        pressed && !abandoned && styles.pressed,
         disabled && styles.disabled,
       ]}>
       <InvertedContext value={light || onLight}>

@@ -7,15 +7,24 @@ interface Host {
   focus(): void;
 }
 
-/** A touch never focuses a native view, so focus always means a remote or a keyboard. */
-export const SHOWS_FOCUS: boolean = true;
+let latest: object | null = null;
+
+// Android runs commands ahead of the mounting queued with them. A view focused that early, in a
+// group that is still blocked, counts as focused from then on and can never really become so.
+const afterMounting = (command: () => void): void => {
+  requestAnimationFrame(() => requestAnimationFrame(command));
+};
 
 export const useEngineTarget = <View extends Host>(_: EngineTargetOptions): EngineTarget<View> => {
   const ref = useRef<View>(null);
-  // A text input has no TV command.
   const take = useCallback(() => {
-    if (ref.current?.requestTVFocus) ref.current.requestTVFocus();
-    else ref.current?.focus();
+    latest = ref;
+    afterMounting(() => {
+      if (latest !== ref) return;
+      // A text input has no TV command.
+      if (ref.current?.requestTVFocus) ref.current.requestTVFocus();
+      else ref.current?.focus();
+    });
   }, []);
   return { ref, take };
 };

@@ -19,9 +19,6 @@ import { isTv } from '@services/device';
 import { listenForRemoteKeys } from './remoteKeys.web';
 import type { EngineGroupProps, EngineTarget, EngineTargetOptions } from './types';
 
-/** A tap focuses a browser's button too, so the phone layout keeps the browser's own ring. */
-export const SHOWS_FOCUS: boolean = isTv;
-
 type Edge = Record<'a' | 'b', { x: number; y: number }>;
 
 // Only a sideways gap counts, so that in a grid of uneven cells the D-pad never skips a row.

@@ -5,11 +5,13 @@ import { ScrollView } from 'react-native';
 import { Button } from '@components/Controls/Button';
 import { AppText } from '@components/Typography/AppText';
 import { Icon, type Glyph } from '@components/Typography/Icon';
+import { isTv } from '@services/device';
 import { defineStyles } from '@themes/metrics';
 import { Spinner } from './Spinner';
 
+// Android ignores `focusable` here: a scroller with no control takes the focus, and shows nothing.
 const Centre: FC<PropsWithChildren> = ({ children }) => (
-  <ScrollView contentContainerStyle={useStyles().centre} focusable={false}>
+  <ScrollView contentContainerStyle={useStyles().centre} focusable={false} scrollEnabled={!isTv}>
     {children}
   </ScrollView>
 );
