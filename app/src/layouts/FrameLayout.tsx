@@ -1,16 +1,21 @@
 import { StatusBar } from 'expo-status-bar';
-import type { FC, PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type FC, type PropsWithChildren } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { DialogHost } from '@components/Dialog/DialogHost';
 import { NoticeHost } from '@components/Dialog/NoticeHost';
 import { FocusGroup } from '@components/Focus/FocusGroup';
 import { CrashBoundary } from '@components/Status/CrashBoundary';
 import { useObservable } from '@hooks/useObservable';
+import { isTv } from '@services/device';
 import { openDialog } from '@services/dialog';
 import { palette } from '@themes/palette';
 
 export const FrameLayout: FC<PropsWithChildren> = ({ children }) => {
   const covered = useObservable(openDialog) !== null;
+  // The keyboard would hide the dialog's buttons, and go on typing into the field beneath.
+  useEffect(() => {
+    if (covered && !isTv) Keyboard.dismiss();
+  }, [covered]);
   return (
     <View style={styles.frame}>
       <StatusBar style="light" />

@@ -4,6 +4,7 @@ import { useImperativeHandle, useState, type FC, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useFocusTarget } from '@components/Focus/useFocusTarget';
+import { FailureText } from '@components/Status/FailureText';
 import { AppText } from '@components/Typography/AppText';
 import { isTv } from '@services/device';
 import { defineStyles } from '@themes/metrics';
@@ -58,8 +59,9 @@ export const Field: FC<FieldProps> = ({
           underlineColorAndroid={palette.clear}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           secureTextEntry={secret && !revealed}
-          // Blurring on submit would leave the remote with nothing focused.
-          submitBehavior={isTv && !input.multiline ? 'submit' : undefined}
+          // Only a blur closes a TV's keyboard, and the focus group then gives the focus back.
+          submitBehavior={isTv && !input.multiline ? 'blurAndSubmit' : undefined}
+          // For the browser, where a blur would leave nothing focused.
           blurOnSubmit={isTv ? false : undefined}
           placeholderTextColor={inverted ? palette.onLightSecondary : palette.placeholder}
           {...input}
@@ -78,12 +80,10 @@ export const Field: FC<FieldProps> = ({
           />
         )}
       </View>
-      {(error ?? hint) && (
-        <AppText
-          variant="caption"
-          tone={error ? 'danger' : 'secondary'}
-          role={error ? 'alert' : undefined}>
-          {error ?? hint}
+      <FailureText variant="caption">{error ?? null}</FailureText>
+      {hint && !error && (
+        <AppText variant="caption" tone="secondary">
+          {hint}
         </AppText>
       )}
     </View>

@@ -21,6 +21,7 @@ interface Props extends PropsWithChildren {
 const ALL_EDGES: Edge[] = ['top', 'left', 'right', 'bottom'];
 const EDGES_ABOVE_MENU: Edge[] = ['top', 'left', 'right'];
 
+/** A title above content that stays clear of the system's bars and the keyboard. */
 export const Screen: FC<Props> = ({ title, onBack, actions, inMenu = false, children }) => {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -40,27 +41,29 @@ export const Screen: FC<Props> = ({ title, onBack, actions, inMenu = false, chil
           {actions}
         </View>
       )}
-      {children}
+      {/* Here, because it takes its place in its parent for its place in the window. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {children}
+      </KeyboardAvoidingView>
     </SafeAreaView>
   );
 };
 
-/** A scrolling column of readable width that stays clear of the keyboard. */
+/** A scrolling column of readable width. */
 export const Column: FC<PropsWithChildren<{ scrollRef?: Ref<ScrollView> }>> = ({
   scrollRef,
   children,
 }) => {
   const styles = useStyles();
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={!isTv} style={styles.fill}>
-      <ScrollView
-        ref={scrollRef}
-        focusable={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.column}>
-        {children}
-      </ScrollView>
-    </KeyboardAvoidingView>
+    <ScrollView
+      ref={scrollRef}
+      focusable={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+      contentContainerStyle={styles.column}>
+      {children}
+    </ScrollView>
   );
 };
 

@@ -1,7 +1,7 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { Field } from '@components/Controls/Field';
 import { FocusGroup } from '@components/Focus/FocusGroup';
 import { Screen } from '@components/Screen/Screen';
@@ -28,7 +28,7 @@ const Search: FC<{ sourceId: string; title: string }> = ({ sourceId, title }) =>
 
   return (
     <Screen inMenu title={title} actions={<SourceSwitcher />}>
-      <KeyboardAvoidingView behavior="padding" enabled={!isTv} style={styles.panes}>
+      <View style={styles.panes}>
         <FocusGroup style={styles.input}>
           <View>
             <Field
@@ -46,7 +46,7 @@ const Search: FC<{ sourceId: string; title: string }> = ({ sourceId, title }) =>
         <FocusGroup style={styles.results}>
           <Results sourceId={sourceId} query={query} />
         </FocusGroup>
-      </KeyboardAvoidingView>
+      </View>
     </Screen>
   );
 };
