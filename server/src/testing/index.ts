@@ -1,5 +1,5 @@
 export { clientOf, newDevice, newEmail, signInByEmail } from './client';
-export { startIssuer } from './issuer';
+export { startIssuer, visitIssuer } from './issuer';
 export type { Issuer } from './issuer';
 export { startMailbox } from './mailbox';
 export type { Mailbox } from './mailbox';
