@@ -3,6 +3,7 @@ import { LONG_PRESS_MS } from '@configs/timings';
 import { palette } from '@themes/palette';
 import { focusRequests } from '../../../testing/remote';
 import { Focusable } from './Focusable';
+import { FocusGroup } from './FocusGroup';
 
 const device = require('@services/device');
 jest.mock('@services/device', () => ({ isTv: true }));
@@ -74,6 +75,19 @@ test('focus is asked for only after mounting, and for the last control that want
   wait(1000);
   expect(focusRequests).toEqual(['Second']);
   expect(styleOf('Second').backgroundColor).toBe(palette.text);
+});
+
+test('a control that kept the focus while it was covered still shows it', () => {
+  const page = (active: boolean) => (
+    <FocusGroup active={active}>
+      <Focusable label="Channel" />
+    </FocusGroup>
+  );
+  render(page(true));
+  wait(1000);
+  screen.rerender(page(false));
+  screen.rerender(page(true));
+  expect(styleOf('Channel').backgroundColor).toBe(palette.text);
 });
 
 test('a phone does not light a control that Android focused by itself', () => {

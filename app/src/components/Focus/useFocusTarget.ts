@@ -1,5 +1,5 @@
 import { useContext, useEffect, useState, type RefObject } from 'react';
-import { isTv } from '@services/device';
+import { isTv, platform } from '@services/device';
 import {
   addFocusTarget,
   noteFocus,
@@ -36,8 +36,9 @@ export const useFocusTarget = <Host extends { focus(): void }>(options: Options)
   useEffect(() => {
     if (!isTv) return;
     setReachable(target, reachable);
-    // A browser sends no blur to an element that gets hidden.
-    if (!reachable) setFocused(false);
+    // A browser sends no blur to an element that gets hidden. Android sends one when due, and
+    // no second focus event to a covered control that has kept the focus.
+    if (!reachable && platform === 'web') setFocused(false);
   }, [target, reachable]);
   useEffect(() => {
     if (isTv && preferred) preferFocus(target);

@@ -113,3 +113,14 @@ test('a group that is still loading gets focus with its first control, unless th
   settle();
   expect(holder).toBe('menu');
 });
+
+test("Android's own first pick is not the user moving on", () => {
+  const content = {};
+  const menu = control('menu');
+  keeper.enterFocusZone(content);
+  menu.land();
+  settle();
+  control('row', { zones: [content] });
+  settle();
+  expect(holder).toBe('row');
+});

@@ -91,13 +91,14 @@ export const noteFocus = (target: FocusTarget): void => {
   holder = target;
   // Android picks a view of its own when the focused one goes; that is not the user's move.
   if (displaced || (wanted && wanted !== target)) return;
-  const byUser = !wanted;
+  // It also picks one whenever nothing has the focus.
+  const byUser = !wanted && previous !== null;
   wanted = null;
   promote(target);
   if (!byUser) return;
   awaitedZone = null;
   const zone = target.zones.at(-1);
-  if (!zone || previous?.zones.includes(zone)) return;
+  if (!zone || previous.zones.includes(zone)) return;
   const entrance = recent.find(other => other.entrance && other.zones.at(-1) === zone);
   if (entrance) preferFocus(entrance);
 };
