@@ -10,6 +10,7 @@ import { useAppDispatch } from '@hooks/redux';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { isTv, newId } from '@services/device';
 import { attempt } from '@services/dialog/attempt';
+import { getLibrary } from '@services/library';
 import { saveSource } from '@services/sourceCheck/savedSources';
 import {
   checkedPartOf,
@@ -37,13 +38,15 @@ export const SourceEditor: FC<Props> = ({ source, initial }) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const scroller = useRef<ScrollView>(null);
-  const [sourceId] = useState(() => source?.id ?? newId());
+  // A source that another device deletes meanwhile can only come back as a new one.
+  const [unusedId] = useState(newId);
+  const sourceId = source?.id ?? unusedId;
   const [advancedOpen, setAdvancedOpen] = useState(false);
   const [stage, setStage] = useState<'editing' | 'saving' | 'saved'>('editing');
 
   const form = useForm({ defaultValues: initial, resolver: zodResolver(sourceFormSchema) });
   const subject = checkedPartOf(form.watch());
-  const { check, start, cancel, handOver } = useDraftCheck(subject);
+  const { check, start, cancel, handOver } = useDraftCheck(sourceId + subject);
 
   useDiscardGuard(form.formState.isDirty && stage !== 'saved');
   useEffect(() => {
@@ -55,20 +58,22 @@ export const SourceEditor: FC<Props> = ({ source, initial }) => {
   };
 
   const runCheck = form.handleSubmit(values => {
+    if (stage !== 'editing') return;
     if (!isTv) Keyboard.dismiss();
     start({
       sourceId,
       connection: connectionOf(values),
       options: optionsOf(values),
-      replace: source && source.type !== values.type,
     });
   }, showErrors);
 
   const save = form.handleSubmit(async values => {
     setStage('saving');
-    const saved = await handOver(run =>
-      attempt(saveSource(draftOf(sourceId, values), connectionOf(values), run)),
-    );
+    const draft = draftOf(sourceId, values);
+    // A new name must not undo a login that another device has changed since the form opened.
+    const saved = await (source && !check
+      ? attempt(getLibrary().sources.save({ ...source, name: draft.name }))
+      : handOver(run => attempt(saveSource(draft, connectionOf(values), run))));
     setStage(saved ? 'saved' : 'editing');
     if (saved && check) dispatch(checkHandedOver(sourceId));
     if (saved && !source) dispatch(sourceChosen(sourceId));

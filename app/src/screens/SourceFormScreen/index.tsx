@@ -18,7 +18,7 @@ export const SourceFormScreen: FC<ScreenProps<'SourceForm'>> = ({ route, navigat
     formOf(source, source && (await connections.load(source.id))),
   );
   return (
-    <Screen title={t(sourceId ? 'sources.editTitle' : 'sources.add')} onBack={navigation.goBack}>
+    <Screen title={t(source ? 'sources.editTitle' : 'sources.add')} onBack={navigation.goBack}>
       {initial.failed && <FailureView onRetry={initial.retry} />}
       {!initial.failed && !initial.data && <LoadingView />}
       {initial.data && <SourceEditor source={source} initial={initial.data} />}

@@ -1,6 +1,7 @@
 import type { AccountSync, SourceEvent } from '@iptv-player/library';
 import { backend } from '@services/backend';
 import { getLibrary } from '@services/library';
+import { storeConnection } from '@services/sourceCheck/savedSources';
 import { connections } from '@services/storage/connections';
 import { observable } from '@utils/observable';
 
@@ -10,4 +11,8 @@ export const sourceEvent = observable<SourceEvent | null>(null);
 let sync: AccountSync | undefined;
 
 export const accountSync = (): AccountSync =>
-  (sync ??= getLibrary().syncWith({ api: backend, connections, onSource: sourceEvent.set }));
+  (sync ??= getLibrary().syncWith({
+    api: backend,
+    connections: { ...connections, save: storeConnection },
+    onSource: sourceEvent.set,
+  }));

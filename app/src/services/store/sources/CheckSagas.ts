@@ -7,7 +7,13 @@ import { REFRESH_INTERVAL_MS } from '@configs/timings';
 import { notify } from '@services/dialog';
 import { getLibrary } from '@services/library';
 import { isOnline } from '@services/network/connectivity';
-import { runOf, startCheck, type CheckRun } from '@services/sourceCheck/checkRun';
+import {
+  isBusy,
+  onCheckEnd,
+  runOf,
+  startCheck,
+  type CheckRun,
+} from '@services/sourceCheck/checkRun';
 import { isRefreshDue } from '@services/sourceCheck/refreshRules';
 import { connections } from '@services/storage/connections';
 import { reportCrash } from '@services/telemetry';
@@ -32,34 +38,48 @@ const asAccepted = (report: CheckReport): CheckReport =>
     ? { ...report, verdict: 'ok' }
     : report;
 
-/** Sees a saved source's check through to its end. */
-function* followCheck(sourceId: string, run: CheckRun): SagaIterator {
+/** Sees a saved source's check through to its end. Returns whether something stopped it first. */
+function* followCheck(sourceId: string, run: CheckRun): SagaIterator<boolean> {
   const showing: Task = yield fork(showProgress, sourceId, run);
   try {
     const report: CheckReport | null = yield call(() => run.finished);
     if (report) yield call(() => getLibrary().sources.recordCheck(sourceId, asAccepted(report)));
+    return report === null;
   } catch (error) {
     reportCrash(error);
     notify(t('sources.form.checkFailed'));
+    return false;
+  } finally {
+    yield cancel(showing);
+    // Before the run lets go of the source, or this would hide the progress of the next one.
+    yield put(checkEnded(sourceId));
+    yield call(run.stop);
   }
-  yield cancel(showing);
-  yield call(run.stop);
-  yield put(checkEnded(sourceId));
 }
 
-function* refresh({ id: sourceId, options }: Source): SagaIterator {
-  const connection: Connection | null = yield call(() => connections.load(sourceId));
-  if (!connection || runOf(sourceId)) return;
-  yield call(followCheck, sourceId, startCheck({ sourceId, connection, options, refresh: true }));
+function* refresh({ id: sourceId, options }: Source): SagaIterator<boolean> {
+  // Without its login, a source's card asks for it.
+  const connection: Connection | null = yield call(() =>
+    connections.load(sourceId).catch((error: unknown) => {
+      reportCrash(error);
+      return null;
+    }),
+  );
+  if (!connection) return false;
+  if (isBusy(sourceId)) return true;
+  const run = startCheck({ sourceId, connection, options, refresh: true });
+  return yield call(followCheck, sourceId, run);
 }
+
+const versionOf = ({ id, updatedAt }: Source): string => `${id} ${updatedAt}`;
 
 const findDueSource = async (triedAt: Map<string, number>): Promise<Source | undefined> => {
   const { sources, catalogue } = getLibrary();
   const now = Date.now();
   for (const source of await sources.all()) {
-    const version = `${source.id} ${source.updatedAt}`;
+    const version = versionOf(source);
     // Whatever goes wrong, and whatever the clocks say, a provider is never asked in a loop.
-    if (runOf(source.id) || now - (triedAt.get(version) ?? 0) < REFRESH_INTERVAL_MS) continue;
+    if (isBusy(source.id) || now - (triedAt.get(version) ?? 0) < REFRESH_INTERVAL_MS) continue;
     if (!isRefreshDue(source, await catalogue.importedAt(source.id), now)) continue;
     triedAt.set(version, now);
     return source;
@@ -71,6 +91,7 @@ function* keepSourcesFresh(): SagaIterator {
   const triedAt = new Map<string, number>();
   const chances = signalChannel(
     onTopic('sources'),
+    onCheckEnd,
     onForeground,
     onReconnect,
     every(REFRESH_INTERVAL_MS),
@@ -78,7 +99,9 @@ function* keepSourcesFresh(): SagaIterator {
   try {
     for (;;) {
       const due: Source | undefined = isOnline() ? yield call(findDueSource, triedAt) : undefined;
-      yield due ? call(refresh, due) : take(chances);
+      if (!due) yield take(chances);
+      // One that gave way, as to a check in the form, goes on when the source is free again.
+      else if (yield call(refresh, due)) triedAt.delete(versionOf(due));
     }
   } finally {
     chances.close();

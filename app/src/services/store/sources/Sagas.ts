@@ -1,5 +1,5 @@
 import type { SagaIterator } from 'redux-saga';
-import { call, put, takeEvery, takeLatest } from 'redux-saga/effects';
+import { call, put, take, takeEvery } from 'redux-saga/effects';
 import { attempt } from '@services/dialog/attempt';
 import { getLibrary } from '@services/library';
 import { connections } from '@services/storage/connections';
@@ -26,5 +26,14 @@ export function* sourcesSaga(): SagaIterator {
   yield takeEvery(sourceChosen.match, ({ payload }) =>
     attempt(getLibrary().facts.set(CHOSEN_FACT, payload)),
   );
-  yield takeLatest(signalChannel(onTopic('sources')), loadSources);
+  const changes = signalChannel(onTopic('sources'));
+  try {
+    // Reading first makes up for a read that failed, when this saga is started again.
+    for (;;) {
+      yield call(loadSources);
+      yield take(changes);
+    }
+  } finally {
+    changes.close();
+  }
 }

@@ -20,7 +20,12 @@ export const sourcesSlice = createSlice({
   name: 'sources',
   initialState,
   reducers: {
-    sourcesLoaded: (state, { payload }: PayloadAction<LoadedSources>) => ({ ...state, ...payload }),
+    sourcesLoaded: (state, { payload }: PayloadAction<LoadedSources>) => ({
+      ...state,
+      ...payload,
+      // A choice made during the read is the newer.
+      chosenId: state.chosenId ?? payload.chosenId,
+    }),
     sourceChosen: (state, { payload }: PayloadAction<string>) => {
       state.chosenId = payload;
     },
