@@ -17,6 +17,7 @@ export const sources = defineMessages(
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:
       'Its login, channels, guide, favourites and progress are removed from this device, and from all your devices if you are signed in.',
+    deletedElsewhere: 'This source was deleted on another device.',
     status: { ok: 'OK', error: 'Error', checking: 'Checking', unchecked: 'Not checked' },
     lastChecked: 'Last checked {{when}}',
     loginMissing: 'This source needs its login again',
@@ -80,6 +81,7 @@ export const sources = defineMessages(
     deleteTitle: '{{name}} silinsin mi?',
     deleteMessage:
       'Giriş bilgileri, kanalları, yayın akışı, favorileri ve izleme durumu bu cihazdan, oturum açtıysanız tüm cihazlarınızdan silinir.',
+    deletedElsewhere: 'Bu kaynak başka bir cihazda silindi.',
     status: { ok: 'Çalışıyor', error: 'Hata', checking: 'Denetleniyor', unchecked: 'Denetlenmedi' },
     lastChecked: 'Son denetim {{when}}',
     loginMissing: 'Bu kaynağın giriş bilgileri yeniden gerekiyor',

@@ -4,7 +4,7 @@ import SignOutGlyph from 'lucide-static/icons/log-out.svg';
 import DevicesGlyph from 'lucide-static/icons/monitor-smartphone.svg';
 import ScanGlyph from 'lucide-static/icons/scan-qr-code.svg';
 import DeleteGlyph from 'lucide-static/icons/trash-2.svg';
-import { useState, type FC } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Row } from '@components/Controls/Row';
@@ -35,11 +35,9 @@ const SignedIn: FC<User> = ({ email }) => {
   const { unsent, failure } = useAppSelector(state => state.account.sync);
   const local = useLibraryQuery('local', ['sources'], () => accountSync().localSourceIds());
   const [upload, signOut] = [useBackendTask(), useBackendTask()];
-  const [leaving, setLeaving] = useState(false);
 
   const leave = async (): Promise<void> => {
     if (!(await confirmSignOut())) return;
-    setLeaving(true);
     await tellBackendGoodbye();
     dispatch(sessionEnded('signed_out'));
   };
@@ -80,7 +78,7 @@ const SignedIn: FC<User> = ({ email }) => {
       <Row
         label={t('account.signOut.action')}
         glyph={SignOutGlyph}
-        trailing={(signOut.busy || leaving) && <Spinner />}
+        trailing={signOut.busy && <Spinner />}
         onPress={() => signOut.run(leave)}
       />
       <Row

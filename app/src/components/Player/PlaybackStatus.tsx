@@ -68,14 +68,6 @@ export const FailureOverlay: FC<FailureProps> = ({ takesFocus = false, ...layout
   );
 };
 
-/** Fills its parent, over a `VideoSurface`: what playback waits for, or why it failed. */
-export const PlaybackStatus: FC<FailureProps> = props => (
-  <>
-    <WaitOverlay />
-    <FailureOverlay {...props} />
-  </>
-);
-
 const useStyles = defineStyles(({ size, gutter }) => ({
   centre: {
     ...StyleSheet.absoluteFill,

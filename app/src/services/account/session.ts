@@ -7,7 +7,7 @@ import { confirm } from '@services/dialog';
 import { getLibrary } from '@services/library';
 import { clearNetworkLeftovers } from '@services/network/leftovers';
 import { stopPlayback } from '@services/player';
-import { stopChecks } from '@services/sourceCheck/checkRun';
+import { withoutChecks } from '@services/sourceCheck/checkRun';
 import { track } from '@services/telemetry';
 import { accountSync } from './accountSync';
 
@@ -26,8 +26,18 @@ export const briefly = (work: Promise<unknown>): Promise<unknown> =>
     void work.then(resolve, resolve).finally(() => clearTimeout(timer));
   });
 
-export const loadUser = async (): Promise<User | null> =>
-  (await sessionToken.load()) === null ? null : { email: await getLibrary().facts.get(EMAIL_FACT) };
+const forgetSession = async (): Promise<void> => {
+  await getLibrary().facts.set(EMAIL_FACT, null);
+  await sessionToken.remove();
+};
+
+export const loadUser = async (): Promise<User | null> => {
+  if ((await sessionToken.load()) === null) return null;
+  if (await accountSync().owner()) return { email: await getLibrary().facts.get(EMAIL_FACT) };
+  // The app ended after a sign-out's wipe. With this token it would look signed in and sync nothing.
+  await forgetSession();
+  return null;
+};
 
 /** Stores a new session and brings in the account's data. The token goes no further than here. */
 export const beginSession = async (
@@ -47,13 +57,15 @@ export const beginSession = async (
 export const endSession = async (reason: ErrorCode | 'signed_out'): Promise<void> => {
   await stopPlayback();
   if (reason === 'signed_out' || wipesDevice(reason)) {
-    await stopChecks();
-    await accountSync().wipe();
-    await clearNetworkLeftovers();
+    await withoutChecks({}, async () => {
+      await accountSync().wipe();
+      await clearNetworkLeftovers();
+    });
+  } else {
+    await accountSync().suspend();
   }
-  await getLibrary().facts.set(EMAIL_FACT, null);
   // Last, so that an app ended half way is refused again and finishes the wipe.
-  await sessionToken.remove();
+  await forgetSession();
 };
 
 /** Frees this device's slot. Offline, the slot stays taken until another device removes it. */

@@ -23,6 +23,8 @@ export interface AccountSync {
   owner(): Promise<string | null>;
   /** Call at sign-in, before the new session is used. Another user's data is wiped first. */
   attach(userId: string): Promise<void>;
+  /** Call when the session expires. Until the next `attach`, sources added or deleted are a guest's. */
+  suspend(): Promise<void>;
   pull(): Promise<void>;
   /** Sends the outbox. With nothing to send it makes no request. */
   push(): Promise<void>;

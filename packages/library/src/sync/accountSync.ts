@@ -104,6 +104,8 @@ export function createAccountSync(parts: SyncParts): AccountSync {
   return {
     owner: async () => (await database.task(readAttachment))?.user_id ?? null,
     attach: userId => runStep(parts, step => attach(step, userId, clock.now())),
+    suspend: async () =>
+      void (await database.task(sql => sql.run('UPDATE account SET suspended = 1'))),
     pull: inTurn(pull),
     push: inTurn(push),
     sync: inTurn(pull, push),

@@ -6,6 +6,8 @@ export interface Attachment {
   user_id: string;
   attached_at: number;
   cursor: number;
+  /** 1 while the session has expired, and whoever uses the device is a guest. */
+  suspended: number;
 }
 
 /**
@@ -56,10 +58,21 @@ export async function followsAccount(
   { table, key }: RowAddress,
   isNew: boolean,
 ): Promise<boolean> {
-  const sourceId = table === 'sources' && !isNew ? key.id : key.source_id;
+  if (table === 'sources' && isNew) {
+    return (await readAttachment(sql))?.suspended === 0;
+  }
+  const sourceId = table === 'sources' ? key.id : key.source_id;
   const proof =
     sourceId === undefined ? readAttachment(sql) : readEntry(sql, sourceAddress(sourceId));
   return (await proof) !== undefined;
+}
+
+/** A guest deletes from this device only. The source returns with its owner's next sign-in. */
+export async function disownIfSuspended(sql: SqlDatabase, sourceId: string): Promise<void> {
+  await sql.run(
+    `DELETE FROM account_records ${BY_KEY} AND EXISTS (SELECT 1 FROM account WHERE suspended)`,
+    keyOf(sourceAddress(sourceId)),
+  );
 }
 
 export async function queueEdit(

@@ -42,11 +42,11 @@ export async function attach(step: Step, userId: string, now: number): Promise<v
   const { sql } = step;
   if ((await readAttachment(sql))?.user_id === userId) {
     // Pulling everything again brings back secrets that a restore has lost.
-    await sql.run('UPDATE account SET cursor = 0, attached_at = attached_at + 1');
+    await sql.run('UPDATE account SET cursor = 0, suspended = 0, attached_at = attached_at + 1');
     return;
   }
   await detach(step);
-  await sql.run('INSERT INTO account VALUES (?, ?, 0)', [userId, now]);
+  await sql.run('INSERT INTO account VALUES (?, ?, 0, 0)', [userId, now]);
   const chosen = await sql.all<{ name: string; off: number }>(
     `SELECT name, ${SWITCHED_OFF} AS off FROM preferences`,
   );

@@ -74,7 +74,8 @@ CREATE TABLE hosts (
 CREATE TABLE account (
   user_id TEXT NOT NULL,
   attached_at INTEGER NOT NULL,
-  cursor INTEGER NOT NULL
+  cursor INTEGER NOT NULL,
+  suspended INTEGER NOT NULL
 );
 CREATE TABLE account_records (
   table_name TEXT NOT NULL,
@@ -101,5 +102,5 @@ INSERT INTO facts VALUES ('', 'colour', 'of the device');
 INSERT INTO facts VALUES ('home', 'colour', 'of the source');
 INSERT INTO events VALUES (1799000010000, '{"name":"app_opened"}');
 INSERT INTO hosts VALUES ('home', 'panel.example', 'source', 1799000011000);
-INSERT INTO account VALUES ('user-1', 1799000012000, 42);
+INSERT INTO account VALUES ('user-1', 1799000012000, 42, 0);
 INSERT INTO account_records VALUES ('sources', '["home"]', 'home', 41, 1, 1799000013000);

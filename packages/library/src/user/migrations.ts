@@ -77,7 +77,8 @@ const MIGRATIONS = [
    CREATE TABLE account (
      user_id TEXT NOT NULL,
      attached_at INTEGER NOT NULL,
-     cursor INTEGER NOT NULL
+     cursor INTEGER NOT NULL,
+     suspended INTEGER NOT NULL
    );
    CREATE TABLE account_records (
      table_name TEXT NOT NULL,

@@ -2,6 +2,7 @@ import { DEFAULT_SOURCE_OPTIONS, type SourceType } from '@iptv-player/sources';
 import type { SqlDatabase } from '../model/database';
 import type { Source, Sources } from '../model/userData';
 import { scrub } from '../sql/housekeeping';
+import { disownIfSuspended } from '../sync/ledger';
 import { TABLES_OF_A_SOURCE } from './migrations';
 import { hasSource, writeRecord, type UserStore } from './records';
 
@@ -74,6 +75,7 @@ export function createSources(
 
     async remove(id) {
       await database.transaction(async sql => {
+        await disownIfSuspended(sql, id);
         await writeRecord(sql, clock.now(), { table: 'sources', key: { id }, values: null });
         await deleteSourceData(sql, id);
       });

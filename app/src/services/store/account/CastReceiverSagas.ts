@@ -4,14 +4,16 @@ import { isLiveKind } from '@iptv-player/playback';
 import { t } from 'i18next';
 import { AppState } from 'react-native';
 import type { SagaIterator, Task } from 'redux-saga';
-import { call, cancel, delay, fork, put, select, take } from 'redux-saga/effects';
+import { call, cancel, cancelled, delay, fork, put, select, take } from 'redux-saga/effects';
 import { CAST_LOAD_MS, CAST_RELEASE_MS, CAST_START_MS, CAST_STATE_POLL_MS } from '@configs/account';
 import { navigationRef } from '@navigations/navigationRef';
 import { accountSync } from '@services/account/accountSync';
 import { listenForPush } from '@services/account/push';
 import { briefly } from '@services/account/session';
+import { explainFailure } from '@services/account/wording';
 import { backend } from '@services/backend';
 import { ensureDetails } from '@services/catalogue/details';
+import { isSameRef } from '@services/catalogue/refs';
 import { showWait, tell } from '@services/dialog';
 import { getLibrary } from '@services/library';
 import { runOf } from '@services/sourceCheck/checkRun';
@@ -26,6 +28,7 @@ const answer = (id: string, status: CastAnswer): Promise<boolean> =>
     () => false,
   );
 
+/** The saved episodes of a show may be older than the phone's. */
 const canPlay = async (ref: PlayRef): Promise<boolean> => {
   const { catalogue } = getLibrary();
   const item = await catalogue.item(ref);
@@ -47,14 +50,14 @@ function* loadItem(ref: PlayRef): SagaIterator<boolean> {
   return yield call(canPlay, ref);
 }
 
-function* playCommand(command: CastCommand): SagaIterator {
+function* playCommand(command: CastCommand): SagaIterator<CastAnswer> {
   const { id, sourceId, itemKey: key, itemKind, episodeKey, positionSec } = command;
   const ref = { sourceId, key, episodeKey };
   const endWait = showWait(t('account.cast.loading'));
   try {
     if (!(yield call(loadItem, ref))) {
       tell(t('account.cast.failed'), t('account.cast.missing'));
-      return yield call(answer, id, 'failed');
+      return 'failed';
     }
     const isReleased = (): Promise<boolean> =>
       backend.castState({ id }).then(
@@ -62,6 +65,9 @@ function* playCommand(command: CastCommand): SagaIterator {
         () => false,
       );
     yield call(pollUntil, isReleased, CAST_RELEASE_MS, CAST_STATE_POLL_MS / 2);
+  } catch (error) {
+    tell(t('account.cast.failed'), explainFailure(error));
+    return 'failed';
   } finally {
     endWait();
   }
@@ -74,12 +80,22 @@ function* playCommand(command: CastCommand): SagaIterator {
     const { status, ref: playing }: ReturnType<typeof selectPlayback> =
       yield select(selectPlayback);
     if (navigationRef.getCurrentRoute()?.name !== 'Player') return 'failed';
-    if (playing?.key !== key || playing.episodeKey !== episodeKey) return null;
+    if (!isSameRef(playing, ref)) return null;
     if (status === 'failed') return 'failed';
     return status === 'playing' ? 'started' : null;
   }
-  const status: CastAnswer | undefined = yield call(pollUntil, ending, CAST_START_MS, 100);
-  yield call(pollUntil, () => answer(id, status ?? 'failed'), CAST_START_MS, CAST_POLL_MS);
+  return (yield call(pollUntil, ending, CAST_START_MS, 100)) ?? 'failed';
+}
+
+/** The phone has let go of its stream, and waits for an answer even if another command comes. */
+function* obey(command: CastCommand): SagaIterator {
+  let status: CastAnswer = 'failed';
+  try {
+    status = yield call(playCommand, command);
+    yield call(pollUntil, () => answer(command.id, status), CAST_START_MS, CAST_POLL_MS);
+  } finally {
+    if (yield cancelled()) void answer(command.id, status);
+  }
 }
 
 /** Polling is also what shows this TV as online, so it stops while the app is out of sight. */
@@ -99,7 +115,7 @@ export function* receiveCasts(): SagaIterator {
             );
       if (command && (yield call(answer, command.id, 'accepted'))) {
         if (playing) yield cancel(playing);
-        playing = yield fork(playCommand, command);
+        playing = yield fork(obey, command);
       }
       yield take(chances);
     }

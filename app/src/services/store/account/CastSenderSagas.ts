@@ -1,12 +1,15 @@
 import { CAST_WAIT_MS, type CastState, type Reply } from '@iptv-player/contract';
+import type { PlayRef } from '@iptv-player/library';
 import { isLiveKind } from '@iptv-player/playback';
 import { t } from 'i18next';
 import type { SagaIterator } from 'redux-saga';
-import { call, put, select, takeLeading } from 'redux-saga/effects';
+import { call, put, select, takeLatest } from 'redux-saga/effects';
 import { CAST_LOAD_MS, CAST_START_MS, CAST_STATE_POLL_MS } from '@configs/account';
 import { navigationRef } from '@navigations/navigationRef';
+import type { StackParams } from '@navigations/types';
 import { explainFailure } from '@services/account/wording';
 import { backend } from '@services/backend';
+import { isSameRef } from '@services/catalogue/refs';
 import { notify, showWait, tell } from '@services/dialog';
 import { playbackPosition, stopPlayback } from '@services/player';
 import { track } from '@services/telemetry';
@@ -23,7 +26,13 @@ const statusOtherThan = (id: string, waiting: Status) => async (): Promise<Statu
   return state && state.status !== waiting ? state.status : null;
 };
 
-function* handOver(id: string): SagaIterator<Outcome> {
+/** The user can close the wait, and go on to something else. */
+const isInPlayerOf = (ref: PlayRef): boolean => {
+  const route = navigationRef.getCurrentRoute();
+  return route?.name === 'Player' && isSameRef((route.params as StackParams['Player']).ref, ref);
+};
+
+function* handOver(id: string, ref: PlayRef): SagaIterator<Outcome> {
   // A little past the server's own limit, so that an answer at the last moment is not missed.
   const limit = CAST_WAIT_MS + 2 * CAST_STATE_POLL_MS;
   const answer: Status | undefined = yield call(
@@ -34,7 +43,7 @@ function* handOver(id: string): SagaIterator<Outcome> {
   );
   if (!answer || answer === 'expired') return 'expired';
   if (answer === 'failed') return 'failed';
-  yield call(stopPlayback);
+  if (isInPlayerOf(ref)) yield call(stopPlayback);
   yield call(() => backend.releaseCast({ id }).catch(() => null));
   const end: Status | undefined = yield call(
     pollUntil,
@@ -44,8 +53,6 @@ function* handOver(id: string): SagaIterator<Outcome> {
   );
   return end === 'started' ? 'started' : 'failed';
 }
-
-const isInPlayer = (): boolean => navigationRef.getCurrentRoute()?.name === 'Player';
 
 function* sendCast({
   payload: { id: toDeviceId, name },
@@ -65,7 +72,7 @@ function* sendCast({
     const { id }: Reply<'sendCast'> = yield call(() =>
       backend.sendCast({ toDeviceId, sourceId, itemKind: kind, itemKey, episodeKey, positionSec }),
     );
-    const result: Outcome = yield call(handOver, id);
+    const result: Outcome = yield call(handOver, id, ref);
     outcome = result;
     track({ name: 'sent_to_tv', outcome });
   } catch (error) {
@@ -76,18 +83,17 @@ function* sendCast({
 
   if (outcome === 'started') {
     notify(t('account.cast.playing', { name }));
-    if (isInPlayer()) navigationRef.goBack();
+    if (isInPlayerOf(ref)) navigationRef.goBack();
     return;
   }
   if (outcome === 'expired') tell(t('account.cast.silent'), t('account.cast.noneNext'));
   if (outcome === 'failed') tell(t('account.cast.failed'), t('account.cast.failedNext'));
   const { ref: playing }: ReturnType<typeof selectPlayback> = yield select(selectPlayback);
-  // The user may have gone on to something else meanwhile.
-  if (isInPlayer() && (playing ? wasRunning && playing.key === ref.key : true)) {
+  if (isInPlayerOf(ref) && (wasRunning || !playing)) {
     yield put(playRequested({ ref, startAtSec: live || playing ? undefined : positionSec }));
   }
 }
 
 export function* sendCasts(): SagaIterator {
-  yield takeLeading(castRequested.match, sendCast);
+  yield takeLatest(castRequested.match, sendCast);
 }

@@ -1,4 +1,5 @@
 import { codeFromPairingLink, type ErrorCode } from '@iptv-player/contract';
+import type { Action } from '@reduxjs/toolkit';
 import { t } from 'i18next';
 import { buffers, eventChannel, type SagaIterator } from 'redux-saga';
 import {
@@ -12,9 +13,10 @@ import {
   takeEvery,
   takeLeading,
 } from 'redux-saga/effects';
+import { PUSH_GAP_MS } from '@configs/account';
 import { navigationRef } from '@navigations/navigationRef';
 import { watchLinks } from '@services/account/links';
-import { endSession, loadUser, offerUpload, type User } from '@services/account/session';
+import { endSession, loadUser, offerUpload } from '@services/account/session';
 import { explainFailure } from '@services/account/wording';
 import { watchSessionEnd } from '@services/backend';
 import { isTv } from '@services/device';
@@ -26,10 +28,11 @@ import { entered, eraseEnded, eraseRequested, returnedToWelcome } from '../sessi
 import { receiveCasts } from './CastReceiverSagas';
 import { sendCasts } from './CastSenderSagas';
 import { pairingSaga } from './PairingSagas';
+import { selectUser } from './Selectors';
 import { sessionEnded, signedIn, userLoaded } from './Slices';
 import { followSyncedSources, keepInSync } from './SyncSagas';
 
-const selectUser = (state: RootState): User | null => state.account.user;
+const isSignedOut = (action: Action): boolean => userLoaded.match(action) && !action.payload;
 
 const isMenuUp = (): boolean =>
   navigationRef.isReady() && !!navigationRef.getRootState()?.routeNames.includes('Main');
@@ -46,22 +49,31 @@ function* arrive({ payload }: ReturnType<typeof signedIn>): SagaIterator {
 function* leave({ payload: reason }: ReturnType<typeof sessionEnded>): SagaIterator {
   openDialog.get()?.answer(null);
   yield put(userLoaded(null));
-  yield call(() => attempt(endSession(reason)));
-  yield put(returnedToWelcome());
-  if (reason !== 'signed_out') notify(t(`account.error.${reason}`));
+  if (yield call(() => attempt(endSession(reason)))) {
+    yield put(returnedToWelcome());
+    if (reason !== 'signed_out') notify(t(`account.error.${reason}`));
+  } else {
+    // The account's data is still here, so Welcome would hand it to the next guest.
+    yield delay(PUSH_GAP_MS);
+    yield put(userLoaded(yield call(loadUser)));
+    if (!(yield select(selectUser))) yield put(returnedToWelcome());
+  }
 }
 
 /** What runs only while there is an account. A guest's device starts none of it. */
 function* whileSignedIn(): SagaIterator {
+  yield put(userLoaded(yield call(loadUser)));
   for (;;) {
-    yield put(userLoaded(yield call(loadUser)));
     while (!(yield select(selectUser))) yield take(userLoaded.type);
     const { erasing } = yield race({
       running: all([call(keepInSync), call(isTv ? receiveCasts : sendCasts)]),
-      ended: take(sessionEnded.type),
+      left: take(isSignedOut),
       erasing: take(eraseRequested.type),
     });
-    yield take(erasing ? eraseEnded.type : returnedToWelcome.type);
+    if (erasing) {
+      yield take(eraseEnded.type);
+      yield put(userLoaded(yield call(loadUser)));
+    }
   }
 }
 

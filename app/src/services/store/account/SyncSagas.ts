@@ -1,10 +1,14 @@
 import type { SourceEvent, Topic } from '@iptv-player/library';
+import { t } from 'i18next';
 import { AppState } from 'react-native';
 import { buffers, eventChannel, type SagaIterator } from 'redux-saga';
 import { all, call, delay, put, select, take } from 'redux-saga/effects';
 import { PULL_INTERVAL_MS, PUSH_GAP_MS } from '@configs/account';
+import { navigationRef } from '@navigations/navigationRef';
+import type { StackParams } from '@navigations/types';
 import { accountSync, sourceEvent } from '@services/account/accountSync';
 import { BackendError } from '@services/backend';
+import { notify } from '@services/dialog';
 import { clearNetworkLeftovers } from '@services/network/leftovers';
 import { beforeResume } from '@services/player';
 import { stopChecks } from '@services/sourceCheck/checkRun';
@@ -19,6 +23,7 @@ import {
   type Subscribe,
 } from '../channels';
 import { recheckRequested, sourceChosen } from '../sources/Slices';
+import { selectUser } from './Selectors';
 import { syncRan } from './Slices';
 
 const SYNCED_TOPICS: Topic[] = [
@@ -72,6 +77,19 @@ export function* keepInSync(): SagaIterator {
   }
 }
 
+/** A title's page, the guide and the player have nothing left to show. The form keeps its text. */
+const closeScreensOf = (sourceId: string): boolean => {
+  const routes = (navigationRef.isReady() && navigationRef.getRootState()?.routes) || [];
+  const shown = routes.filter(({ name, params }) => {
+    const about = name === 'Player' ? (params as StackParams['Player']).ref : params;
+    return (about as { sourceId?: string } | undefined)?.sourceId === sourceId;
+  });
+  if (shown.some(({ name }) => name !== 'SourceForm')) {
+    navigationRef.navigate('Main', undefined, { pop: true });
+  }
+  return shown.length > 0;
+};
+
 /** Imports a source that another device added or changed, and clears up after one that went. */
 export function* followSyncedSources(): SagaIterator {
   const events = eventChannel<SourceEvent>(
@@ -88,7 +106,11 @@ export function* followSyncedSources(): SagaIterator {
       const { type, sourceId } = event;
       if (type !== 'added') yield call(stopChecks, sourceId);
       if (type === 'added' || type === 'reconnected') yield put(recheckRequested(sourceId));
-      if (type === 'removed') yield call(clearNetworkLeftovers, sourceId);
+      if (type === 'removed') {
+        if (closeScreensOf(sourceId) && (yield select(selectUser)))
+          notify(t('sources.deletedElsewhere'));
+        yield call(clearNetworkLeftovers, sourceId);
+      }
       if (type !== 'merged') continue;
       const shown: boolean = yield select(
         (state: RootState) => state.sources.chosenId === sourceId,

@@ -1,6 +1,6 @@
 import type { SagaIterator } from 'redux-saga';
 import { call, put, take, takeEvery, takeLeading } from 'redux-saga/effects';
-import { tellBackendGoodbye } from '@services/account/session';
+import { loadUser, tellBackendGoodbye } from '@services/account/session';
 import { attempt } from '@services/dialog/attempt';
 import {
   eraseDevice,
@@ -10,7 +10,7 @@ import {
   StorageBusyError,
 } from '@services/library';
 import { stopPlayback } from '@services/player';
-import { stopChecks } from '@services/sourceCheck/checkRun';
+import { withoutChecks } from '@services/sourceCheck/checkRun';
 import { startTelemetry, track } from '@services/telemetry';
 import { loadPreferences } from '../preferences/Sagas';
 import { loadSources } from '../sources/Sagas';
@@ -26,6 +26,10 @@ import {
 
 const ENTERED_FACT = 'entered';
 
+/** The app can end between storing a session and remembering the entry. */
+const isPastWelcome = async (): Promise<boolean> =>
+  (await loadUser()) !== null || (await getLibrary().facts.get(ENTERED_FACT)) !== null;
+
 const nameFailure = (error: unknown): StartFailure => {
   if (error instanceof StorageBusyError) return 'busy';
   return error instanceof InsecurePageError ? 'insecure' : 'storage';
@@ -38,7 +42,7 @@ export function* startUp(): SagaIterator {
       yield call(startLibrary);
       yield call(loadPreferences);
       yield call(loadSources);
-      const hasEntered: string | null = yield call(() => getLibrary().facts.get(ENTERED_FACT));
+      const hasEntered: boolean = yield call(isPastWelcome);
       startTelemetry();
       track({ name: 'app_opened' });
       yield put(hasEntered ? entered() : returnedToWelcome());
@@ -52,7 +56,11 @@ export function* startUp(): SagaIterator {
 
 function* erase(): SagaIterator {
   const erased: boolean = yield call(() =>
-    attempt(Promise.all([stopChecks(), stopPlayback(), tellBackendGoodbye()]).then(eraseDevice)),
+    attempt(
+      withoutChecks({}, () =>
+        Promise.all([stopPlayback(), tellBackendGoodbye()]).then(eraseDevice),
+      ),
+    ),
   );
   if (erased) yield put(returnedToWelcome());
   yield put(eraseEnded());

@@ -1,0 +1,113 @@
+import { SAMPLES, startProvider } from '@iptv-player/provider';
+
+import { serveAccounts, standInNavigator } from '../../../../testing/account';
+import { discardPhone } from '../../../../testing/phone';
+import { until } from '../../../../testing/serve';
+import { panelAt, startStore } from '../../../../testing/store';
+
+const accounts = serveAccounts();
+let provider;
+let navigator;
+beforeEach(async () => {
+  provider = await startProvider();
+  navigator = standInNavigator();
+});
+afterEach(async () => {
+  discardPhone();
+  await provider.stop();
+});
+
+/** The app as one end of the hand-over, and a bare client as the other. */
+const startAs = async (kind: 'tv' | 'phone') => {
+  jest.doMock('@services/device/hardware', () => ({
+    ...jest.requireActual('@services/device/hardware'),
+    isTv: kind === 'tv',
+  }));
+  const app = await startStore();
+  const email = accounts.newEmail();
+  const id = await accounts.signIn(app, email, kind);
+  await app.put('home', panelAt(provider));
+  const refTo = async (name: string) => {
+    const [{ key }] = await app.library.catalogue.search('home', name);
+    return { sourceId: 'home', key, episodeKey: null };
+  };
+  const other = await accounts.otherDevice(email, kind === 'tv' ? 'phone' : 'tv');
+  const [film, channel] = [await refTo(SAMPLES.film.name), await refTo(SAMPLES.channel.name)];
+  return { ...app, id, other, film, channel };
+};
+
+describe('the TV', () => {
+  const start = async () => {
+    const app = await startAs('tv');
+    const { api } = app.other;
+    const send = async (sourceId = 'home') => {
+      const target = { sourceId, itemKey: app.film.key, episodeKey: null, positionSec: 60 };
+      const { id } = await api.sendCast({ toDeviceId: app.id, itemKind: 'movie', ...target });
+      return (status: string) => until(async () => (await api.castState({ id })).status === status);
+    };
+    return { ...app, send };
+  };
+
+  test('tells the sender of a command that a newer one has replaced', async () => {
+    const { send } = await start();
+    const firstBecomes = await send();
+    await firstBecomes('accepted');
+    const secondBecomes = await send('not-on-this-tv');
+    await firstBecomes('failed');
+    await secondBecomes('failed');
+    expect(require('@services/dialog').openDialog.get().message).toMatch(/not in this TV/);
+  });
+
+  test('answers when looking the item up throws', async () => {
+    const { send, library } = await start();
+    jest.spyOn(library.catalogue, 'item').mockRejectedValue(new Error('The disk has failed.'));
+    const becomes = await send();
+    await becomes('failed');
+    expect(navigator.getCurrentRoute().name).toBe('Main');
+  });
+});
+
+describe('the phone', () => {
+  const start = async () => {
+    const app = await startAs('phone');
+    const { api, id } = app.other;
+    const watch = async ref => {
+      navigator.navigate('Player', { ref });
+      app.store.dispatch(require('../player/Slices').playRequested({ ref }));
+      await until(() => app.state().player.ref?.key === ref.key && !!app.state().player.kind);
+    };
+    const send = async () => {
+      await api.pendingCast();
+      app.store.dispatch(require('./Slices').castRequested({ id, name: 'TV' }));
+      let command;
+      await until(async () => !!({ command } = await api.pendingCast()).command);
+      const accept = async () => {
+        await api.answerCast({ id: command.id, status: 'accepted' });
+        await until(async () => (await api.castState({ id: command.id })).released);
+      };
+      return { command, accept };
+    };
+    return { ...app, api, watch, send };
+  };
+
+  test('leaves alone what the user has gone on to watch meanwhile', async () => {
+    const { api, watch, send, film, channel, state } = await start();
+    await watch(film);
+    const { command, accept } = await send();
+    await watch(channel);
+    await accept();
+    await api.answerCast({ id: command.id, status: 'started' });
+    await until(() => require('@services/dialog').openNotice.get() !== null);
+    expect(state().player.ref).toEqual(channel);
+    expect(navigator.getCurrentRoute().name).toBe('Player');
+  });
+
+  test('sends a second command while the TV is still loading the first', async () => {
+    const { watch, send, film, channel, library } = await start();
+    await watch(channel);
+    await (await send()).accept();
+    await library.progress.save(film, 'Film', 300, 800);
+    await watch(film);
+    expect((await send()).command).toMatchObject({ itemKey: film.key, positionSec: 300 });
+  });
+});
