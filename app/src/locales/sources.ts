@@ -23,6 +23,7 @@ export const sources = defineMessages(
     loginMissing: 'This source needs its login again',
     loginMissingNext:
       'Logins are not restored from backups. Choose Edit to enter it; your lists are kept.',
+    notAllLoaded: 'The last check did not load all of this source. Recheck it under Sources.',
     choose: 'Choose a source',
     shown: 'Source: {{name}}',
     manage: 'Manage sources',
@@ -87,6 +88,8 @@ export const sources = defineMessages(
     loginMissing: 'Bu kaynağın giriş bilgileri yeniden gerekiyor',
     loginMissingNext:
       'Giriş bilgileri yedekten geri yüklenmez. Düzenle’yi seçip yeniden girin; listeleriniz korunur.',
+    notAllLoaded:
+      'Son denetimde bu kaynağın tamamı yüklenemedi. Kaynaklar bölümünden yeniden denetleyin.',
     choose: 'Kaynak seçin',
     shown: 'Kaynak: {{name}}',
     manage: 'Kaynakları yönet',

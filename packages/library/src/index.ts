@@ -7,4 +7,5 @@ export { openLibrary } from './openLibrary';
 export { foldText } from './rules/foldText';
 export * from './rules/progress';
 export * from './rules/staleness';
+export { episodeAfter } from './user/episodeAfter';
 export { NewerDataError } from './user/migrations';

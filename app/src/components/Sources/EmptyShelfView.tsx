@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/Controls/Button';
 import { LoadingView, MessageView } from '@components/Status/StateViews';
 import { useAppSelector } from '@hooks/redux';
-import { selectSourceStatus } from '@services/store/sources/Selectors';
+import { selectSource, selectSourceStatus } from '@services/store/sources/Selectors';
 
 export const EmptyShelfView: FC<{ sourceId: string; kind: ItemKind | 'home' }> = ({
   sourceId,
@@ -15,7 +15,22 @@ export const EmptyShelfView: FC<{ sourceId: string; kind: ItemKind | 'home' }> =
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useAppSelector(state => selectSourceStatus(state, sourceId));
+  const report = useAppSelector(state => selectSource(state, sourceId)?.lastCheck?.report);
   if (status === 'checking') return <LoadingView message={t('browse.importing')} />;
+  // A report has no guide until its import has run to the end.
+  if (report && (report.warnings.includes('list_failed') || !report.guide)) {
+    return (
+      <MessageView
+        glyph={EmptyGlyph}
+        title={t(`browse.empty.${kind}`)}
+        message={t('sources.notAllLoaded')}>
+        <Button
+          label={t('sources.manage')}
+          onPress={() => navigation.navigate('Main', { screen: 'Sources' }, { pop: true })}
+        />
+      </MessageView>
+    );
+  }
   return (
     <MessageView
       glyph={EmptyGlyph}

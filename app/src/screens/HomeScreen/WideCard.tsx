@@ -6,6 +6,7 @@ import { Card, WIDE_RATIO } from '@components/Cards/Card';
 import { Artwork } from '@components/Picture/Artwork';
 import { useNowNext } from '@hooks/useNowNext';
 import { useOpenItem } from '@hooks/useOpenItem';
+import { useOpenPlayer } from '@hooks/useOpenPlayer';
 import { isChannel, showItemMenu } from '@services/catalogue/itemMenu';
 import { joinFacts, wholeMinutes } from '@services/catalogue/wording';
 import type { HomeEntry } from './useHomeRows';
@@ -19,14 +20,16 @@ interface Props {
 export const WideCard: FC<Props> = ({ entry, width, onFocus }) => {
   const { t } = useTranslation();
   const open = useOpenItem();
+  const openPlayer = useOpenPlayer();
   const { item, sourceId, key, kind, title } = entry;
   const onAir = useNowNext(item && isChannel(item) ? item : null);
   const watched = 'positionSec' in entry ? entry : null;
-  const { positionSec = 0, durationSec, episode } = watched ?? {};
+  const { positionSec = 0, durationSec, episode, episodeKey = null } = watched ?? {};
+  const resumes = !!watched && (kind === 'movie' || !!episode);
 
   const caption = (): string => {
     if (!item) return t('browse.unavailable');
-    if (!watched) return onAir?.now?.title ?? t(`browse.kind.${kind}`);
+    if (!watched || !(episode || durationSec)) return onAir?.now?.title ?? t(`browse.kind.${kind}`);
     return joinFacts(
       episode && t('browse.detail.episode', episode),
       durationSec &&
@@ -34,7 +37,15 @@ export const WideCard: FC<Props> = ({ entry, width, onFocus }) => {
     );
   };
   const showMenu = (): void =>
-    showItemMenu(item ?? { sourceId, key, kind, name: title }, { missing: !item });
+    showItemMenu(item ?? { sourceId, key, kind, name: title }, {
+      missing: !item,
+      onDetails: item && resumes ? () => open(item) : undefined,
+    });
+  const choose = (): void => {
+    if (!item) showMenu();
+    else if (resumes) openPlayer({ ref: { sourceId, key, episodeKey } });
+    else open(item);
+  };
 
   return (
     <Card
@@ -47,7 +58,7 @@ export const WideCard: FC<Props> = ({ entry, width, onFocus }) => {
         <Artwork item={item ?? { sourceId, name: title, image: null }} style={styles.fill} />
       }
       onFocus={() => item && onFocus?.(item)}
-      onPress={item ? () => open(item) : showMenu}
+      onPress={choose}
       onLongPress={showMenu}
     />
   );

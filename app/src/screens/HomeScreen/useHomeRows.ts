@@ -3,6 +3,7 @@ import type { ItemKind } from '@iptv-player/sources';
 import type { ParseKeys } from 'i18next';
 import { HOME_ROW_LENGTH } from '@configs/lists';
 import { useLibraryQuery, type Query } from '@hooks/useLibraryQuery';
+import { useMissingEpisodes } from './useMissingEpisodes';
 
 export type HomeEntry = Remembered | ContinueEntry;
 
@@ -36,7 +37,10 @@ const readRows = async (library: Library, sourceId: string): Promise<HomeRow[]> 
 };
 
 /** The user's own rows first, then the start of each kind, so that a new Home is never blank. */
-export const useHomeRows = (sourceId: string): Query<HomeRow[]> =>
-  useLibraryQuery(sourceId, ['catalogue', 'lists', 'progress'], library =>
+export const useHomeRows = (sourceId: string): Query<HomeRow[]> => {
+  const query = useLibraryQuery(sourceId, ['catalogue', 'details', 'lists', 'progress'], library =>
     readRows(library, sourceId),
   );
+  useMissingEpisodes(sourceId, query.data?.[0]?.entries ?? []);
+  return query;
+};

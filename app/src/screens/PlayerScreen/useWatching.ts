@@ -1,4 +1,4 @@
-import type { Item, PlayRef, Shelf } from '@iptv-player/library';
+import { episodeAfter, type Item, type PlayRef, type Shelf } from '@iptv-player/library';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { Watching } from '@components/Player/types';
 import { useLibraryQuery } from '@hooks/useLibraryQuery';
@@ -28,7 +28,7 @@ export const useWatching = ({ route, navigation }: ScreenProps<'Player'>): Watch
   // The picked channel's name shows before the database has answered.
   const item = data?.[0] ?? (picked?.sourceId === sourceId && picked.key === key ? picked : null);
   const episodes = data?.[1] ?? [];
-  const episodeIndex = episodes.findIndex(episode => episode.key === episodeKey);
+  const episode = episodes.find(each => each.key === episodeKey) ?? null;
 
   const kind = item?.kind ?? givenShelf?.kind;
   const shelf = useMemo(() => {
@@ -64,10 +64,10 @@ export const useWatching = ({ route, navigation }: ScreenProps<'Player'>): Watch
     id: JSON.stringify([sourceId, key, episodeKey]),
     item,
     shelf,
-    episode: episodes[episodeIndex] ?? null,
-    nextEpisode: episodeIndex < 0 ? null : (episodes[episodeIndex + 1] ?? null),
+    episode,
+    nextEpisode: episode && (episodeAfter(episodes, episode) ?? null),
     zap,
     playChannel,
-    playEpisode: episode => play({ sourceId, key, episodeKey: episode.key }),
+    playEpisode: next => play({ sourceId, key, episodeKey: next.key }),
   };
 };

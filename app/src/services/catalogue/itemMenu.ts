@@ -8,7 +8,13 @@ import { categoryName } from './wording';
 export type Listable = Pick<Item, 'sourceId' | 'key' | 'kind' | 'name'> &
   Partial<Pick<Item, 'categoryIds'>>;
 
-type Action = DialogOption<() => Promise<void>>;
+type Action = DialogOption<() => Promise<void> | void>;
+
+interface MenuOptions {
+  missing?: boolean;
+  /** For a card whose tap plays, so that the title's page can still be reached. */
+  onDetails?(): void;
+}
 
 const LIST_WORDS = {
   favourite: { name: 'favourites', add: 'addFavourite', remove: 'removeFavourite' },
@@ -48,9 +54,10 @@ const hideActions = async ({ sourceId, kind, categoryIds = [] }: Listable): Prom
     }));
 };
 
-const runItemMenu = async (item: Listable, missing: boolean): Promise<void> => {
+const runItemMenu = async (item: Listable, { missing, onDetails }: MenuOptions): Promise<void> => {
   const lists: ListKind[] = isChannel(item) ? ['favourite'] : ['favourite', 'watchLater'];
-  const options = [
+  const options: Action[] = [
+    ...(onDetails ? [{ label: t('player.details'), value: onDetails }] : []),
     ...(await Promise.all(lists.map(list => listAction(list, item)))),
     ...(await hideActions(item)),
   ];
@@ -60,6 +67,6 @@ const runItemMenu = async (item: Listable, missing: boolean): Promise<void> => {
 };
 
 /** What a long press offers. */
-export const showItemMenu = (item: Listable, { missing = false } = {}): void => {
-  void attempt(runItemMenu(item, missing));
+export const showItemMenu = (item: Listable, options: MenuOptions = {}): void => {
+  void attempt(runItemMenu(item, options));
 };

@@ -55,6 +55,7 @@ export interface Progress extends PlayRef {
 
 /** Where watching goes on: the unfinished film or episode, or the one after a finished episode. */
 export interface UpNext {
+  /** Null for a film, and for a show whose next episode cannot be told until its details load. */
   episodeKey: string | null;
   episode: { season: number; number: number } | null;
   positionSec: number;

@@ -2,7 +2,7 @@ import type { AccountSync } from '../model/sync';
 import { takeRecord } from './incoming';
 import { markSent, readAttachment, readOutbox, type Attachment } from './ledger';
 import { takeBatch } from './outgoing';
-import { attach, detach, sourceIds } from './ownership';
+import { attach, detach, sourceIds, suspend } from './ownership';
 import { runStep, type Step, type SyncParts } from './step';
 import { queueLocalSources } from './upload';
 
@@ -104,8 +104,7 @@ export function createAccountSync(parts: SyncParts): AccountSync {
   return {
     owner: async () => (await database.task(readAttachment))?.user_id ?? null,
     attach: userId => runStep(parts, step => attach(step, userId, clock.now())),
-    suspend: async () =>
-      void (await database.task(sql => sql.run('UPDATE account SET suspended = 1'))),
+    suspend: () => runStep(parts, suspend),
     pull: inTurn(pull),
     push: inTurn(push),
     sync: inTurn(pull, push),

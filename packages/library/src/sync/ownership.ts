@@ -38,6 +38,10 @@ export async function detach(step: Step): Promise<void> {
   topics.add('preferences').add('sources');
 }
 
+export async function suspend({ sql }: Step): Promise<void> {
+  await sql.run('UPDATE account SET suspended = 1');
+}
+
 export async function attach(step: Step, userId: string, now: number): Promise<void> {
   const { sql } = step;
   if ((await readAttachment(sql))?.user_id === userId) {

@@ -3,6 +3,7 @@ import type { ItemRef } from '../model/catalogue';
 import type { ContinueEntry, Progress, ProgressLog, UpNext } from '../model/userData';
 import { findEpisode, type ItemLookup } from '../queries/items';
 import { CONTINUE_WATCHING_LIMIT, isFinished } from '../rules/progress';
+import { episodeAfter } from './episodeAfter';
 import { remember } from './lists';
 import { changeRecords, type UserStore } from './records';
 import { NONE } from './rows';
@@ -24,6 +25,14 @@ interface History {
   episodes: EpisodeRow[];
 }
 
+/** A panel's episodes are fetched on demand, so a show watched elsewhere has none here at first. */
+const NOT_YET_KNOWN: UpNext = {
+  episodeKey: null,
+  episode: null,
+  positionSec: 0,
+  durationSec: null,
+};
+
 function continueFrom({ watched, episodes }: History): UpNext | null {
   const [latest] = watched;
   if (!latest) {
@@ -34,13 +43,10 @@ function continueFrom({ watched, episodes }: History): UpNext | null {
   let episode = episodes[index];
   let progress: Progress | undefined = latest;
   if (latest.finished) {
-    const done = episode;
-    // Another copy of the same episode is not the next one.
-    episode =
-      done &&
-      episodes
-        .slice(index + 1)
-        .find(({ season, number }) => season !== done.season || number !== done.number);
+    if (!episode) {
+      return latest.episodeKey === null ? null : NOT_YET_KNOWN;
+    }
+    episode = episodeAfter(episodes, episode);
     if (!episode) {
       return null;
     }
@@ -122,7 +128,8 @@ export function createProgressLog(store: UserStore, lookup: ItemLookup): Progres
       const entries: ContinueEntry[] = [];
       for (const { entry } of await remember(lookup, sourceId, latest)) {
         const next = continueFrom(await historyOf(entry));
-        if (next && entries.push({ ...entry, ...next }) === CONTINUE_WATCHING_LIMIT) {
+        const hasGone = next === NOT_YET_KNOWN && !entry.item;
+        if (next && !hasGone && entries.push({ ...entry, ...next }) === CONTINUE_WATCHING_LIMIT) {
           break;
         }
       }

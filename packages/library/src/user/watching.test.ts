@@ -83,6 +83,16 @@ test('a finished episode gives way to the next, and the last one ends the show',
   expect(await progress.ofShow(ref('series:Tide'))).toMatchObject([tide(2, 1), tide(1, 9)]);
 });
 
+test('a show whose episodes are not here yet stays, for as long as the source has it', async () => {
+  const { library } = await startWithSource();
+  await library.progress.save(tide(1, 9), 'Tide', 990, 1000);
+  expect(await library.progress.continueWatching(SOURCE)).toEqual([]);
+  await importRows(library, [row('series', 'Tide')]);
+  expect(await library.progress.continueWatching(SOURCE)).toMatchObject([
+    { key: 'series:Tide', episodeKey: null },
+  ]);
+});
+
 test('lists are newest first, and keep the title of an item that has gone', async () => {
   const { library } = await startWithSource();
   const { lists, catalogue } = library;
