@@ -39,6 +39,13 @@ export const loadUser = async (): Promise<User | null> => {
   return null;
 };
 
+/** At start-up. A restored backup brings the account's data, but not its session. */
+export const restoreSession = async (): Promise<boolean> => {
+  if (await loadUser()) return true;
+  await accountSync().suspend();
+  return false;
+};
+
 /** Stores a new session and brings in the account's data. The token goes no further than here. */
 export const beginSession = async (
   { token, user }: Session,

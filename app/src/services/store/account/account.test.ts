@@ -1,7 +1,7 @@
 import { SAMPLES, startProvider } from '@iptv-player/provider';
 
 import { serveAccounts, standInNavigator } from '../../../../testing/account';
-import { discardPhone, quitApp } from '../../../../testing/phone';
+import { discardPhone, phone, quitApp } from '../../../../testing/phone';
 import { serve, until } from '../../../../testing/serve';
 import { panelAt, startStore } from '../../../../testing/store';
 
@@ -85,6 +85,16 @@ describe('a guest after an expired session', () => {
     expect(await sync().localSourceIds()).toEqual(['guest']);
     await app.settled('home');
   });
+});
+
+test('after a restore from a backup, a new source is a guest’s', async () => {
+  await signedInWithSource();
+  quitApp();
+  phone.keychain.clear();
+  const app = await startStore();
+  expect(app.state().sources.withoutLogin).toEqual(['home']);
+  await app.put('guest', playlistAt(provider.playlistUrl));
+  expect(await sync().localSourceIds()).toEqual(['guest']);
 });
 
 describe('an app that ends', () => {

@@ -1,6 +1,6 @@
 import type { SagaIterator } from 'redux-saga';
 import { call, put, take, takeEvery, takeLeading } from 'redux-saga/effects';
-import { loadUser, tellBackendGoodbye } from '@services/account/session';
+import { restoreSession, tellBackendGoodbye } from '@services/account/session';
 import { attempt } from '@services/dialog/attempt';
 import {
   eraseDevice,
@@ -28,7 +28,7 @@ const ENTERED_FACT = 'entered';
 
 /** The app can end between storing a session and remembering the entry. */
 const isPastWelcome = async (): Promise<boolean> =>
-  (await loadUser()) !== null || (await getLibrary().facts.get(ENTERED_FACT)) !== null;
+  (await restoreSession()) || (await getLibrary().facts.get(ENTERED_FACT)) !== null;
 
 const nameFailure = (error: unknown): StartFailure => {
   if (error instanceof StorageBusyError) return 'busy';
