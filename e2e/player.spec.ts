@@ -11,7 +11,15 @@ import {
   positionOf,
   tapControl,
 } from './support/player';
-import { button, openSettings, openTab, playChannel, startWithSource, text } from './support/steps';
+import {
+  button,
+  openSettings,
+  openTab,
+  openTitle,
+  playChannel,
+  startWithSource,
+  text,
+} from './support/steps';
 
 const { channel, turkishChannel, film, dubbedFilm, show, radio } = SAMPLES;
 const UPRIGHT = { width: 390, height: 844 };
@@ -185,4 +193,13 @@ test('acceptance 8: with Turkish preferred, Turkish subtitles come on', async ({
   await tapControl(page, 'Audio and subtitles');
   await expect(choice(page, 'Audio', 'Turkish')).toBeChecked();
   await expect(choice(page, 'Subtitles', 'Off')).toBeChecked();
+});
+
+test('on a narrow phone, every way on from a failure is in sight', async ({ page, provider }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  provider.set({ fault: { type: 'undecodable' } });
+  await openTitle(page, 'Movies', film.name);
+  await button(page, 'Play').click();
+  await expect(button(page, 'Open in another player')).toBeInViewport({ ratio: 1 });
+  await shot(page, 'player-failure-narrow');
 });

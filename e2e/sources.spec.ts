@@ -190,6 +190,8 @@ test('two sources sit side by side, and one can be renamed and deleted', async (
   await openTab(page, 'Live');
   await button(page, 'Source: List').click();
   await page.getByRole('radio', { name: 'Panel' }).click();
+  await expect(button(page, 'Source: Panel')).toBeVisible();
+  await expect(button(page, SAMPLES.channel.name)).toBeVisible();
   await page.reload();
   await expect(button(page, 'Source: Panel')).toBeVisible();
 

@@ -19,6 +19,7 @@ interface FailureProps {
   /** On TV, Retry takes the focus. Without this the focus stays where it is, as in a list. */
   takesFocus?: boolean;
   topInset?: number;
+  onHeight?(height: number): void;
 }
 
 export const WaitOverlay: FC = () => {

@@ -36,6 +36,7 @@ export const Stage: FC<Props> = ({ watching, subtitles, screen, panelOpen, openP
   const { width, height: windowHeight, size } = useMetrics();
   const status = useAppSelector(state => state.player.status);
   const [declinedAfter, setDeclinedAfter] = useState<string | null>(null);
+  const [noticeHeight, setNoticeHeight] = useState(0);
   const { item, nextEpisode } = watching;
   const { full } = screen;
   const radio = watching.shelf?.kind === 'radio';
@@ -49,11 +50,17 @@ export const Stage: FC<Props> = ({ watching, subtitles, screen, panelOpen, openP
   const pictureHeight = Math.min(height, width / VIDEO_ASPECT);
   const subtitleFloor = (height - pictureHeight) / 2 + pictureHeight * SUBTITLE_MARGIN;
   const controlsHeight = full ? size(...CONTROLS_HEIGHT) : TOUCH_BAR_HEIGHT;
-  const notice = { compact: height < COMPACT_BELOW, topInset: isTv ? 0 : TOUCH_BAR_HEIGHT };
+  const notice = {
+    compact: height < COMPACT_BELOW,
+    topInset: isTv ? 0 : TOUCH_BAR_HEIGHT,
+    onHeight: setNoticeHeight,
+  };
+  // On a narrow phone a notice's buttons would otherwise lie below the picture's edge.
+  const uprightHeight = interrupted ? Math.max(height, noticeHeight) : height;
   const controls = { watching, mode, setMode, interrupted, covered, openPanel };
 
   return (
-    <View style={full ? styles.fill : { height }}>
+    <View style={full ? styles.fill : { height: uprightHeight }}>
       <VideoSurface style={StyleSheet.absoluteFill} />
       {radio && item && <RadioFace station={item} />}
       <FocusGroup active={!covered} style={styles.fill}>

@@ -92,12 +92,23 @@ export const TitlePage: FC<{ item: Item }> = ({ item }) => {
   return <EpisodeList show={item} header={top} onSelect={episode => play(episode.key)} />;
 };
 
-const useStyles = defineStyles(({ size, gutter, wide }) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  left: { width: size(0, 945), justifyContent: 'center', paddingLeft: size(0, 40) },
-  right: { flex: 1 },
-  top: { flexDirection: wide ? 'row' : 'column', paddingLeft: wide ? gutter : 0, paddingBottom: 8 },
-  words: { flex: wide && !isTv ? 1 : undefined, gap: size(12, 24), padding: gutter },
-  picture: isTv ? { flex: 1 } : { width: wide ? 240 : '100%', height: wide ? 360 : 280 },
-  banner: { height: size(0, 380), marginBottom: size(0, 20) },
-}));
+const useStyles = defineStyles(({ size, gutter, wide, width, height }) => {
+  // On a phone that lies on its side, a picture above the words would fill the screen.
+  const beside = wide || width > height;
+  const posterHeight = Math.min(360, height * 0.7);
+  return {
+    panes: { flex: 1, flexDirection: 'row' },
+    left: { width: size(0, 945), justifyContent: 'center', paddingLeft: size(0, 40) },
+    right: { flex: 1 },
+    top: {
+      flexDirection: beside ? 'row' : 'column',
+      paddingLeft: beside ? gutter : 0,
+      paddingBottom: 8,
+    },
+    words: { flex: beside && !isTv ? 1 : undefined, gap: size(12, 24), padding: gutter },
+    picture: isTv
+      ? { flex: 1 }
+      : { width: beside ? (posterHeight * 2) / 3 : '100%', height: beside ? posterHeight : 280 },
+    banner: { height: size(0, 380), marginBottom: size(0, 20) },
+  };
+});

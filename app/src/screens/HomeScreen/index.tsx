@@ -19,6 +19,9 @@ import { defineStyles, useMetrics } from '@themes/metrics';
 import { Rail } from './Rail';
 import { useHomeRows, type HomeRow } from './useHomeRows';
 
+/** On a phone that lies on its side, the featured title would push every row out of sight. */
+const HERO_FROM_HEIGHT = 480;
+
 const itemsOf = (rows: HomeRow[]): Item[] =>
   rows.flatMap(({ entries }) => entries.flatMap(({ item }) => item ?? []));
 
@@ -55,13 +58,13 @@ const TvHome: FC<{ rows: HomeRow[] }> = ({ rows }) => {
 const TouchHome: FC<{ rows: HomeRow[] }> = ({ rows }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { wide } = useMetrics();
+  const { wide, height } = useMetrics();
   const open = useOpenItem();
   const items = itemsOf(rows);
   const featured = items.find(item => !isChannel(item)) ?? items[0];
   return (
     <ScrollView>
-      {featured && (
+      {featured && height >= HERO_FROM_HEIGHT && (
         <Focusable
           label={t('browse.featured', { name: featured.name })}
           onPress={() => open(featured)}

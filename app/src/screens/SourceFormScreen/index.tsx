@@ -14,9 +14,11 @@ export const SourceFormScreen: FC<ScreenProps<'SourceForm'>> = ({ route, navigat
   const { t } = useTranslation();
   const sourceId = route.params?.sourceId;
   const source = useAppSelector(state => selectSource(state, sourceId));
-  const initial = useLibraryQuery(sourceId, [], async () =>
-    formOf(source, source && (await connections.load(source.id))),
-  );
+  const initial = useLibraryQuery(sourceId, [], async ({ sources }) => {
+    // From the library, since the store can still be a step behind a save.
+    const saved = (await sources.all()).find(({ id }) => id === sourceId);
+    return formOf(saved, saved && (await connections.load(saved.id)));
+  });
   return (
     <Screen title={t(source ? 'sources.editTitle' : 'sources.add')} onBack={navigation.goBack}>
       {initial.failed && <FailureView onRetry={initial.retry} />}

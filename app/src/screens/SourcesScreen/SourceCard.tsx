@@ -113,7 +113,7 @@ export const SourceCard: FC<{ source: Source }> = ({ source }) => {
 const useStyles = defineStyles(({ size }) => ({
   card: { gap: size(14, 24), padding: size(16, 36), backgroundColor: palette.panel },
   heading: { flexDirection: 'row', alignItems: 'center', gap: size(12, 24) },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: size(2, 12) },
   watch: {
     minWidth: size(84, 220),

@@ -50,7 +50,7 @@ export const tr: typeof en = {
       nextStep: 'Bir dakika sonra yeniden deneyin. Yine yanıt gelmezse adresi ve portu doğrulayın.',
     },
     wrong_credentials: {
-      message: 'Kullanıcı adı veya şifre yanlış',
+      message: 'Kullanıcı adı veya parola yanlış',
       nextStep: 'İkisini de sağlayıcınızın gönderdiği gibi girin. Büyük ve küçük harf fark eder.',
     },
     expired: {

@@ -13,23 +13,30 @@ interface Props extends PropsWithChildren {
   compact?: boolean;
   /** Room at the top for controls that lie over it. */
   topInset?: number;
+  /** Reports the height in which all of it would show. */
+  onHeight?(height: number): void;
 }
 
 /** Takes the picture's place. Its children are the ways on. */
-export const Notice: FC<Props> = ({ title, message, urgent, compact, topInset = 0, children }) => {
+export const Notice: FC<Props> = props => {
+  const { title, message, urgent, compact, topInset = 0, onHeight, children } = props;
   const styles = useStyles();
   return (
     <View style={[styles.cover, { paddingTop: topInset }]}>
-      <ScrollView focusable={false} contentContainerStyle={[styles.body, compact && styles.tight]}>
-        <View role={urgent ? 'alert' : undefined} style={styles.words}>
-          <AppText variant={compact ? 'subheading' : 'heading'} centered>
-            {title}
-          </AppText>
-          <AppText variant={compact ? 'caption' : 'body'} tone="secondary" centered>
-            {message}
-          </AppText>
+      <ScrollView focusable={false} contentContainerStyle={styles.centre}>
+        <View
+          onLayout={({ nativeEvent }) => onHeight?.(topInset + nativeEvent.layout.height)}
+          style={[styles.body, compact && styles.tight]}>
+          <View role={urgent ? 'alert' : undefined} style={styles.words}>
+            <AppText variant={compact ? 'subheading' : 'heading'} centered>
+              {title}
+            </AppText>
+            <AppText variant={compact ? 'caption' : 'body'} tone="secondary" centered>
+              {message}
+            </AppText>
+          </View>
+          <View style={styles.actions}>{children}</View>
         </View>
-        <View style={styles.actions}>{children}</View>
       </ScrollView>
     </View>
   );
@@ -37,10 +44,9 @@ export const Notice: FC<Props> = ({ title, message, urgent, compact, topInset = 
 
 const useStyles = defineStyles(({ size, gutter }) => ({
   cover: { ...StyleSheet.absoluteFill, backgroundColor: palette.ground },
+  centre: { flexGrow: 1, justifyContent: 'center' },
   body: {
-    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: size(20, 44),
     paddingHorizontal: gutter,
     paddingBottom: size(48, 0),

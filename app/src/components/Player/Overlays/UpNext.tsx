@@ -12,6 +12,7 @@ interface Props {
   episode: Episode;
   compact: boolean;
   topInset: number;
+  onHeight(height: number): void;
   onPlay(): void;
   onCancel(): void;
 }
