@@ -93,6 +93,7 @@ test('acceptance 11: a signed-in user’s events stop reaching the server with t
 
   await openSettings(page, 'Privacy');
   await page.getByRole('switch', { name: 'Analytics' }).click();
+  await expect(page.getByRole('switch', { name: 'Analytics' })).not.toBeChecked();
   await button(page, 'Back').click();
   const before = [...sent];
   await page.reload();
