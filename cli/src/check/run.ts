@@ -26,7 +26,7 @@ const network: Network = {
 async function openTemporaryLibrary(): Promise<Library> {
   const catalogue = openNodeDatabase(TEMPORARY_FILE);
   await catalogue.exec(
-    'PRAGMA page_size = 16384; PRAGMA journal_mode = MEMORY; PRAGMA cache_size = -4000',
+    'PRAGMA page_size = 16384; PRAGMA journal_mode = TRUNCATE; PRAGMA cache_size = -4000',
   );
   return openLibrary({ user: openNodeDatabase(), catalogue }, network.clock);
 }
