@@ -28,23 +28,25 @@ export interface ChannelMatcher {
 /** Not by locale: in Turkish, `I` would stop matching `i`. */
 const foldName = (name: string): string => swap(name, '_', ' ').toLowerCase();
 
+/** What the source's channels go by, each with the guide's channels that have turned up for it. */
+type Wanted = Map<string, readonly GuideChannel[]>;
+
+const NONE_YET: readonly GuideChannel[] = [];
+const MOST_NAMESAKES = 10;
+
+function file(wanted: Wanted, key: string, channel: GuideChannel): void {
+  const filed = wanted.get(key);
+  if (filed && filed.length < MOST_NAMESAKES) {
+    wanted.set(key, filed.concat(channel));
+  }
+}
+
 /** `prefix` keeps apart the ids of a playlist's several guides. */
 export function createChannelMatcher(prefix: string): ChannelMatcher {
-  const wantedIds = new Set<string>();
-  const wantedNames = new Set<string>();
   const byId = new Map<string, GuideChannel>();
-  const byLowerId = new Map<string, GuideChannel[]>();
-  const byName = new Map<string, GuideChannel[]>();
+  const byLowerId: Wanted = new Map();
+  const byName: Wanted = new Map();
   let hasMatch = false;
-
-  const file = (index: Map<string, GuideChannel[]>, key: string, channel: GuideChannel) => {
-    const filed = index.get(key);
-    if (!filed) {
-      index.set(detach(key), [channel]);
-    } else if (filed.length < 10) {
-      filed.push(channel);
-    }
-  };
 
   function register(id: string): GuideChannel {
     const own = detach(id);
@@ -56,22 +58,22 @@ export function createChannelMatcher(prefix: string): ChannelMatcher {
   }
 
   const wantedById = (id: string) =>
-    byId.get(id) ?? (wantedIds.has(id.toLowerCase()) ? register(id) : null);
+    byId.get(id) ?? (byLowerId.has(id.toLowerCase()) ? register(id) : null);
 
   return {
     want({ name, guideId, guideName }) {
-      wantedNames.add(foldName(name));
+      byName.set(foldName(name), NONE_YET);
       if (guideName) {
-        wantedNames.add(foldName(guideName));
+        byName.set(foldName(guideName), NONE_YET);
       }
       if (guideId) {
-        wantedIds.add(guideId.toLowerCase());
+        byLowerId.set(guideId.toLowerCase(), NONE_YET);
       }
     },
     onChannel(id, names) {
       let channel = wantedById(id);
       for (const name of names.map(foldName)) {
-        if (wantedNames.has(name)) {
+        if (byName.has(name)) {
           file(byName, name, (channel ??= register(id)));
         }
       }
@@ -94,7 +96,8 @@ export function createChannelMatcher(prefix: string): ChannelMatcher {
     },
     channelFor({ name, guideId, guideName, guideShiftMinutes }, now) {
       const onAir = now - guideShiftMinutes * MINUTE;
-      const current = (channels?: GuideChannel[]) => channels?.find(({ until }) => until > onAir);
+      const current = (channels?: readonly GuideChannel[]) =>
+        channels?.find(({ until }) => until > onAir);
       // `rtl` and `RTL` can be two channels, so an exact id rules out the other spellings.
       const exact = byId.get(guideId ?? '');
       return (
