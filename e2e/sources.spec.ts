@@ -154,6 +154,20 @@ test('a source saved while its server is down works after Recheck', async ({ pag
   await expect(text(page, /Last checked less than a minute ago/)).toBeVisible();
 });
 
+test('a tab whose list failed says so, and does not call the source empty', async ({
+  page,
+  provider,
+}) => {
+  await page.route(/action=get_vod_streams/, route =>
+    route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } }),
+  );
+  await startWithSource(page, provider);
+  await openTab(page, 'Movies');
+  await expect(text(page, 'The last check did not load all of this source')).toBeVisible();
+  await button(page, 'Manage sources').click();
+  await expect(button(page, 'Recheck')).toBeVisible();
+});
+
 test('a favourite survives a failed refresh and a new password', async ({ page, provider }) => {
   await startWithSource(page, provider);
   await openTab(page, 'Movies');

@@ -14,8 +14,12 @@ export const SendToTvButton: FC = () => {
   const dispatch = useAppDispatch();
   const isGuest = useAppSelector(state => state.account.user === null);
   const sourceId = useAppSelector(state => state.player.ref?.sourceId);
+  // Stopped, or missing from the catalogue: a TV could be chosen, but nothing would be sent.
+  const hasNothing = useAppSelector(
+    ({ player }) => !player.ref || (player.status === 'failed' && !player.kind),
+  );
   const title = t('account.cast.action');
-  if (backendAddress() === null) return null;
+  if (backendAddress() === null || hasNothing) return null;
 
   const choose = async (): Promise<void> => {
     if (isGuest) return tell(title, t('account.cast.guest'));
