@@ -13,13 +13,10 @@ export function* loadPreferences(): SagaIterator {
   yield put(preferencesLoaded(preferences));
 }
 
-function* storeChange({ payload }: ReturnType<typeof preferencesChanged>): SagaIterator {
-  const stored: boolean = yield call(() => attempt(getLibrary().preferences.change(payload)));
-  if (!stored) yield call(loadPreferences);
-}
-
 export function* preferencesSaga(): SagaIterator {
-  yield takeEvery(preferencesChanged.match, storeChange);
+  yield takeEvery(preferencesChanged.match, ({ payload }) =>
+    attempt(getLibrary().preferences.change(payload)),
+  );
   // The system's language can change while the app is away.
   yield takeLatest(signalChannel(onTopic('preferences'), onForeground), loadPreferences);
 }
