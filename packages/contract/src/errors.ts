@@ -39,7 +39,7 @@ export const errorReplySchema = z.object({
   /** With `rate_limited`. */
   retryAfterSec: z.int().optional(),
 });
-export type ErrorReply = z.infer<typeof errorReplySchema>;
+type ErrorReply = z.infer<typeof errorReplySchema>;
 export type ErrorDetails = Omit<ErrorReply, 'code'>;
 
 /** A refusal: the server throws it to send one, and the client throws it on receiving one. */

@@ -1,15 +1,6 @@
 import { z } from 'zod';
 
-/** What a broken rule reports, so that each form can word it in the user's language. */
-export const INPUT_PROBLEMS = [
-  'required',
-  'too_long',
-  'invalid_text',
-  'invalid_email',
-  'invalid_code',
-  'type_delete',
-] as const;
-export type InputProblem = (typeof INPUT_PROBLEMS)[number];
+// A broken rule reports a code, which each form words in the user's language.
 
 export const MAX_LENGTH = Object.freeze({
   email: 254,
@@ -49,7 +40,6 @@ export const deleteWordRule = z
   .string()
   .refine((text): boolean => text.trim().toUpperCase() === DELETE_WORD, 'type_delete');
 
-export const sourceNameRule = typedText(MAX_LENGTH.name);
 export const addressRule = typedText(MAX_LENGTH.address);
 /** Not trimmed: a space can be part of a password. */
 export const loginRule = z.string().max(MAX_LENGTH.login, 'too_long');

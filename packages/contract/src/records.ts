@@ -118,7 +118,7 @@ export const syncRecordSchema = z.discriminatedUnion('type', [
   preference,
 ]);
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
-export type RecordType = SyncRecord['type'];
+type RecordType = SyncRecord['type'];
 export type RecordOf<Type extends RecordType> = Extract<SyncRecord, { type: Type }>;
 
 export const changesSchema = z.object({
@@ -128,7 +128,6 @@ export const changesSchema = z.object({
   more: z.boolean(),
   serverTime: timeSchema,
 });
-export type Changes = z.infer<typeof changesSchema>;
 
 export const pushSchema = z.object({
   records: z.array(syncRecordSchema).min(1).max(MAX_RECORDS_PER_CALL),
@@ -139,4 +138,3 @@ export const pushResultSchema = z.object({
   winners: z.array(syncRecordSchema),
   serverTime: timeSchema,
 });
-export type PushResult = z.infer<typeof pushResultSchema>;

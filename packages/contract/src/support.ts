@@ -14,4 +14,3 @@ export const supportRequestSchema = z.object({
   replyTo: emailRule.nullish(),
   diagnostics: diagnosticsSchema.nullish(),
 });
-export type SupportRequest = z.infer<typeof supportRequestSchema>;
