@@ -203,3 +203,12 @@ test('on a narrow phone, every way on from a failure is in sight', async ({ page
   await expect(button(page, 'Open in another player')).toBeInViewport({ ratio: 1 });
   await shot(page, 'player-failure-narrow');
 });
+
+test('leaving the player closes its small window', async ({ page }) => {
+  await playChannel(page, channel.name);
+  await expectMoving(page);
+  await tapControl(page, 'Picture-in-picture');
+  await page.waitForFunction(() => document.pictureInPictureElement);
+  await tapControl(page, 'Back');
+  await expect.poll(() => page.evaluate(() => !!document.pictureInPictureElement)).toBe(false);
+});

@@ -1,7 +1,7 @@
 import type { EngineEvent, EngineFault, VideoEngine } from '@iptv-player/playback';
 
 import { loadReader, type Feed } from './readers';
-import { sharedVideo } from './sharedVideo.web';
+import { closeSmallWindow, sharedVideo } from './sharedVideo.web';
 
 /** The element's own ticks are too coarse to time subtitles by. */
 const TICK_MS = 100;
@@ -78,7 +78,7 @@ export const browserEngine = (): VideoEngine => {
       sharedVideo().load();
     },
 
-    rest: () => {},
+    rest: closeSmallWindow,
     play,
     pause: () => sharedVideo().pause(),
     seek(positionSec) {

@@ -26,3 +26,8 @@ export const shelveVideo = (): void => {
   );
   shelf.appendChild(sharedVideo());
 };
+
+/** A browser would leave picture-in-picture open, with nothing in it. */
+export const closeSmallWindow = (): void => {
+  if (document.pictureInPictureElement) document.exitPictureInPicture().catch(() => null);
+};
