@@ -21,11 +21,7 @@ export const PosterCard: FC<Props> = ({ item, width, onFocus }) => {
       label={item?.name ?? t('common.loading')}
       width={width}
       ratio={POSTER_RATIO}
-      picture={
-        item && (
-          <Picture uri={item.image} sourceId={item.sourceId} name={item.name} style={styles.fill} />
-        )
-      }
+      picture={item && <Picture item={item} style={styles.fill} />}
       onFocus={() => item && onFocus?.(item)}
       onPress={() => item && open(item)}
       onLongPress={() => item && showItemMenu(item)}

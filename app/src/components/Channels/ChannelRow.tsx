@@ -41,15 +41,7 @@ export const ChannelRow: FC<Props> = ({ channel, playing, playingFocus, onSelect
       onPress={() => channel && onSelect(channel)}
       onLongPress={() => channel && showItemMenu(channel)}
       style={[styles.row, playing && styles.playing]}>
-      {channel && (
-        <Picture
-          uri={channel.image}
-          sourceId={channel.sourceId}
-          name={channel.name}
-          fit="contain"
-          style={styles.logo}
-        />
-      )}
+      {channel && <Picture item={channel} fit="contain" style={styles.logo} />}
       <View style={styles.words}>
         <AppText strong numberOfLines={1}>
           {channel?.name}

@@ -56,7 +56,7 @@ export const EpisodeRow: FC<Props> = ({
       onPress={onPress}
       style={[styles.row, playing && styles.playing]}>
       <View>
-        <Picture uri={image} sourceId={sourceId} name={String(number)} style={styles.still} />
+        <Picture item={{ sourceId, image, name: String(number) }} style={styles.still} />
         {progress && (
           <ProgressBar
             fraction={progress.finished ? 1 : progress.positionSec / progress.durationSec}

@@ -67,15 +67,7 @@ export const GuideRow: FC<Props> = ({
         preferred={preferred}
         {...handlers(null)}
         style={[styles.channel, playing && styles.playing]}>
-        {channel && (
-          <Picture
-            uri={channel.image}
-            sourceId={channel.sourceId}
-            name={channel.name}
-            fit="contain"
-            style={styles.logo}
-          />
-        )}
+        {channel && <Picture item={channel} fit="contain" style={styles.logo} />}
         <AppText variant="caption" strong={playing} numberOfLines={1} style={styles.name}>
           {channel?.name}
         </AppText>

@@ -1,3 +1,4 @@
+import type { Item } from '@iptv-player/library';
 import { Image } from 'expo-image';
 import { useMemo, useState, type FC } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -6,11 +7,11 @@ import { imageSource } from '@services/network/images';
 import { defineStyles } from '@themes/metrics';
 import { palette } from '@themes/palette';
 
+export type Pictured = Pick<Item, 'sourceId' | 'name' | 'image'>;
+
 interface Props {
-  uri: string | null;
-  sourceId: string;
-  /** Its initials stand in until the picture arrives, or if it never does. */
-  name: string;
+  /** Its name's initials stand in until the picture arrives, or if it never does. */
+  item: Pictured;
   /** Logos are shown whole; posters fill their frame. */
   fit?: 'contain' | 'cover';
   blurRadius?: number;
@@ -25,7 +26,8 @@ const initials = (name: string): string =>
     .slice(0, 2)
     .join('');
 
-export const Picture: FC<Props> = ({ uri, sourceId, name, fit = 'cover', blurRadius, style }) => {
+export const Picture: FC<Props> = ({ item, fit = 'cover', blurRadius, style }) => {
+  const { image: uri, sourceId, name } = item;
   const styles = useStyles();
   const source = useMemo(() => imageSource(uri, sourceId), [uri, sourceId]);
   const [loadedUri, setLoadedUri] = useState<string | null>(null);

@@ -23,7 +23,7 @@ const FilmFacts: FC<{ film: Item }> = ({ film }) => {
   });
   return (
     <ScrollView contentContainerStyle={styles.facts}>
-      <Picture uri={film.image} sourceId={film.sourceId} name={film.name} style={styles.poster} />
+      <Picture item={film} style={styles.poster} />
       <View style={styles.words}>
         {!!facts && (
           <AppText variant="caption" tone="secondary">

@@ -27,13 +27,7 @@ const ResultRow: FC<{ item: Item }> = ({ item }) => {
       onPress={() => open(item)}
       onLongPress={() => showItemMenu(item)}
       style={styles.row}>
-      <Picture
-        uri={item.image}
-        sourceId={item.sourceId}
-        name={item.name}
-        fit={isChannel(item) ? 'contain' : 'cover'}
-        style={styles.picture}
-      />
+      <Picture item={item} fit={isChannel(item) ? 'contain' : 'cover'} style={styles.picture} />
       <View style={styles.words}>
         <AppText strong numberOfLines={1}>
           {item.name}

@@ -7,11 +7,11 @@ const PASSING: Verdict[] = ['offline', 'unreachable', 'timeout', 'server_error',
 
 export const isRefreshDue = (source: Source, importedAt: number | null, now: number): boolean => {
   const { lastCheck, updatedAt } = source;
-  // Never checked here, or edited on another device since.
-  if (!lastCheck || updatedAt > lastCheck.at || isStale(lastCheck.at, now)) return true;
+  if (!lastCheck || isStale(lastCheck.at, now)) return true;
   const { verdict, guide } = lastCheck.report;
   // The system purged the cache, or the app was closed in the middle of the import.
   if (verdict === 'ok') return importedAt === null || guide === null;
-  if (verdict === 'offline') return true;
+  // An edit may have mended it. A working source's edit is checked by the form or by the sync.
+  if (verdict === 'offline' || updatedAt > lastCheck.at) return true;
   return PASSING.includes(verdict) && now - lastCheck.at >= REFRESH_INTERVAL_MS;
 };

@@ -31,7 +31,7 @@ export const saveSource = (
     await storeConnection(draft.id, connection, run);
     await sources.save(draft);
     track({ name: 'source_saved', type: draft.type });
-    // A check that a sync has stopped has dropped its download, so a refresh is now due.
+    // A check that a sync has stopped has dropped its download, and that sync checks again.
     if (runOf(draft.id) !== run) return;
     await run.publish();
     const success = run.progress.get()?.success;

@@ -54,15 +54,7 @@ export const RemoteControls: FC<ControlsProps> = props => {
       <Veil shown={mode !== 'hidden' && !covered} style={styles.veil}>
         <FocusGroup active={hasButtons} style={styles.band}>
           <View style={styles.row}>
-            {shelf && item && !radio && (
-              <Picture
-                uri={item.image}
-                sourceId={item.sourceId}
-                name={item.name}
-                fit="contain"
-                style={styles.logo}
-              />
-            )}
+            {shelf && item && !radio && <Picture item={item} fit="contain" style={styles.logo} />}
             <Heading watching={watching} />
           </View>
           {shelf?.kind === 'live' && !interrupted && <NowAndNext watching={watching} />}

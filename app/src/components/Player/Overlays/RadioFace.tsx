@@ -9,13 +9,7 @@ import { useWait } from '../useWait';
 export const RadioFace: FC<{ station: Item }> = ({ station }) => (
   <View style={styles.face}>
     <View role="img" aria-label={station.name} style={[styles.logo, !!useWait() && styles.dim]}>
-      <Picture
-        uri={station.image}
-        sourceId={station.sourceId}
-        name={station.name}
-        fit="contain"
-        style={styles.picture}
-      />
+      <Picture item={station} fit="contain" style={styles.picture} />
     </View>
   </View>
 );
