@@ -1,6 +1,6 @@
 import type { Item } from '@iptv-player/library';
 import SearchGlyph from 'lucide-static/icons/search.svg';
-import { useEffect, type FC } from 'react';
+import { useEffect, useRef, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Focusable } from '@components/Focus/Focusable';
@@ -43,14 +43,16 @@ const ResultRow: FC<{ item: Item }> = ({ item }) => {
 export const Results: FC<{ sourceId: string; query: string }> = ({ sourceId, query }) => {
   const { t } = useTranslation();
   const { line, size } = useMetrics();
-  const {
-    data: items,
-    failed,
-    retry,
-  } = useLibraryQuery([sourceId, query], ['catalogue'], async ({ catalogue }) =>
-    query ? catalogue.search(sourceId, query) : [],
+  const { data, failed, retry } = useLibraryQuery(
+    [sourceId, query],
+    ['catalogue'],
+    async ({ catalogue }) => (query ? catalogue.search(sourceId, query) : []),
   );
-  const found = query ? items?.length : undefined;
+  // The last results stay until the next are in, so that the list keeps the remote's focus.
+  const last = useRef<Item[]>(undefined);
+  if (data) last.current = data.length > 0 ? data : undefined;
+  const items = data ?? last.current;
+  const found = query ? data?.length : undefined;
   useEffect(() => {
     if (found !== undefined) track({ name: 'search_made', results: found });
   }, [found]);
