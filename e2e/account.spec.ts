@@ -20,6 +20,9 @@ import {
   text,
 } from './support/steps';
 
+// A leak that shows only now and then is still a leak.
+test.describe.configure({ retries: 0 });
+
 const { film, channel } = SAMPLES;
 
 test('acceptance 4: a film resumes on another device, and the notice hides itself', async ({

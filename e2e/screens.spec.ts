@@ -1,7 +1,7 @@
 import { SAMPLES } from '@iptv-player/provider';
 import type { Page } from '@playwright/test';
 import { expect, shot, test } from './support/fixtures';
-import { addSource, button, openTab, text } from './support/steps';
+import { addSource, button, field, openTab, text } from './support/steps';
 
 const WORDS = {
   en: {
@@ -51,18 +51,22 @@ const flaws = (page: Page, touch: boolean) =>
     ];
   }, touch);
 
+function looker(page: Page, tour: string, touch: boolean) {
+  let step = 0;
+  return async (name: string) => {
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    expect(await flaws(page, touch), name).toEqual([]);
+    await shot(page, `${tour}-${String(step++).padStart(2, '0')}-${name}`);
+  };
+}
+
 for (const { kind, language, ...tour } of TOURS) {
   test(`every screen is sound on a ${kind} in ${language}`, async ({ openDevice, provider }) => {
     const page = await openDevice({ kind });
     if ('size' in tour) await page.setViewportSize(tour.size);
     const words = WORDS[language];
     const [home, live, movies, series, radio, search, settings] = words.tabs;
-    let step = 0;
-    const look = async (name: string) => {
-      await expect(page.getByRole('progressbar')).toHaveCount(0);
-      expect(await flaws(page, kind !== 'tv'), name).toEqual([]);
-      await shot(page, `${kind}-${language}-${String(step++).padStart(2, '0')}-${name}`);
-    };
+    const look = looker(page, `${kind}-${language}`, kind !== 'tv');
     const back = () => page.keyboard.press('Escape');
 
     await button(page, 'Continue as guest').waitFor();
@@ -119,5 +123,44 @@ for (const { kind, language, ...tour } of TOURS) {
     await button(page, words.edit).click();
     await button(page, words.advanced).click();
     await look('form');
+  });
+}
+
+for (const { kind, size } of [
+  { kind: 'phone', size: { width: 340, height: 640 } },
+  { kind: 'tv', size: { width: 960, height: 540 } },
+] as const) {
+  test(`the account screens are sound on a ${kind} in tr`, async ({ openDevice, backend }) => {
+    const page = await openDevice({ kind, locale: 'tr-TR' });
+    await page.setViewportSize(size);
+    const look = looker(page, `account-${kind}-tr`, kind !== 'tv');
+    const email = backend.newEmail();
+
+    await button(page, 'E-posta ile giriş yap').waitFor();
+    await look('welcome');
+    if (kind === 'tv') {
+      await button(page, 'Telefonla giriş yap').click();
+      await look('pairing');
+      await page.keyboard.press('Escape');
+    }
+    await button(page, 'E-posta ile giriş yap').click();
+    await field(page, 'E-posta').fill(email);
+    await look('email');
+    await button(page, 'Kod gönder').click();
+    await field(page, 'Kod').fill(await backend.codeFor(email));
+    await look('code');
+    await button(page, 'Giriş yap').click();
+
+    await openTab(page, 'Ayarlar');
+    await button(page, 'Destek').click();
+    await look('support');
+    await page.keyboard.press('Escape');
+    await button(page, 'Hesap').click();
+    await look('account');
+    for (const [index, row] of ['Cihazlar', 'Hesabı sil'].entries()) {
+      await button(page, row).click();
+      await look(['devices', 'delete'][index]);
+      await page.keyboard.press('Escape');
+    }
   });
 }
