@@ -34,11 +34,7 @@ export const TitlePage: FC<{ item: Item }> = ({ item }) => {
       ref: { sourceId, key, episodeKey },
       startAtSec: fromStart ? 0 : undefined,
     });
-  const facts = titleFacts({
-    ...details,
-    year: details?.year ?? item.year,
-    rating: details?.rating ?? item.rating,
-  });
+  const facts = titleFacts(item, details);
   const plot = details?.plot ?? item.plot;
 
   const words = (

@@ -16,11 +16,7 @@ const FilmFacts: FC<{ film: Item }> = ({ film }) => {
   const styles = useStyles();
   useTranslation();
   const { details } = useDetails(film);
-  const facts = titleFacts({
-    ...details,
-    year: details?.year ?? film.year,
-    rating: details?.rating ?? film.rating,
-  });
+  const facts = titleFacts(film, details);
   return (
     <ScrollView contentContainerStyle={styles.facts}>
       <Picture item={film} style={styles.poster} />

@@ -10,6 +10,7 @@ import { AppText } from '@components/Typography/AppText';
 import type { Tone } from '@components/Typography/tone';
 import { useAppDispatch, useAppSelector } from '@hooks/redux';
 import { useNow } from '@hooks/useNow';
+import { joinFacts } from '@services/catalogue/wording';
 import { confirm } from '@services/dialog';
 import { attempt } from '@services/dialog/attempt';
 import { formatAgo } from '@services/i18n/format';
@@ -86,7 +87,7 @@ export const SourceCard: FC<{ source: Source }> = ({ source }) => {
           </AppText>
         </View>
         <AppText variant="caption" tone="secondary">
-          {[t(`sources.${type}`), checked].filter(Boolean).join(' · ')}
+          {joinFacts(t(`sources.${type}`), checked)}
         </AppText>
       </View>
       <Findings source={source} />

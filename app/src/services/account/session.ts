@@ -1,5 +1,7 @@
 import type { AnalyticsEvent, ErrorCode, Session } from '@iptv-player/contract';
 import { wipesDevice } from '@iptv-player/contract';
+import { withinTime } from '@iptv-player/playback';
+import { systemClock } from '@iptv-player/sources';
 import { t } from 'i18next';
 import { COURTESY_MS } from '@configs/account';
 import { backend, sessionToken } from '@services/backend';
@@ -21,10 +23,7 @@ const EMAIL_FACT = 'accountEmail';
 
 /** Gives a call a few seconds, and goes on whether or not it worked. */
 export const briefly = (work: Promise<unknown>): Promise<unknown> =>
-  new Promise(resolve => {
-    const timer = setTimeout(resolve, COURTESY_MS);
-    void work.then(resolve, resolve).finally(() => clearTimeout(timer));
-  });
+  withinTime(systemClock, COURTESY_MS, null, () => work).catch(() => null);
 
 const forgetSession = async (): Promise<void> => {
   await getLibrary().facts.set(EMAIL_FACT, null);

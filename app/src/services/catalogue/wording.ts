@@ -20,11 +20,14 @@ interface Facts {
   durationSec?: number | null;
 }
 
-/** Such as "2019 · Drama · 95 min · Rating 7.4". */
-export const titleFacts = ({ year, genre, durationSec, rating }: Facts): string =>
-  joinFacts(
-    year,
-    genre,
+/** Such as "2019 · Drama · 95 min · Rating 7.4". What a panel's details say wins over its list. */
+export const titleFacts = (listed: Facts, details?: Facts | null): string => {
+  const rating = details?.rating ?? listed.rating;
+  const durationSec = details?.durationSec;
+  return joinFacts(
+    details?.year ?? listed.year,
+    details?.genre,
     durationSec && t('browse.detail.minutes', { minutes: wholeMinutes(durationSec) }),
     rating && t('browse.detail.rating', { rating: formatNumber(Math.round(rating * 10) / 10) }),
   );
+};
