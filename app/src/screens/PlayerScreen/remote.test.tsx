@@ -39,6 +39,8 @@ onAndroid(
     await until(() => !!VideoPlayer.made[0]?.source);
     const [video] = VideoPlayer.made;
     await act(async () => video.loads({ duration: 900 }));
+    // The stream opens ahead of the screen that hears the keys.
+    await findButton(/^(Show controls|Pause)$/);
 
     // The media session pauses on key-down; the key-up that follows must not undo that.
     await act(async () => video.pause());
